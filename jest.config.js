@@ -1,0 +1,38 @@
+const ES_MODULE_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@?expo',
+  '@react-navigation',
+  'standard-navigation',
+  'three',
+  'd3-array',
+  'internmap',
+];
+
+const shared = {
+  modulePathIgnorePatterns: ['<rootDir>/bench/', '<rootDir>/dist'],
+  transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/$1',
+    '^three$': '<rootDir>/node_modules/three/build/three.module.js',
+  },
+  setupFilesAfterEnv: ['<rootDir>/test/support/failOnConsole.ts'],
+};
+
+const nativeProject = (platform) => ({
+  ...shared,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  resolver: 'react-native-worklets/jest/resolver',
+  testMatch: ['<rootDir>/test/native/**/*.test.{ts,tsx}'],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+});
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    { ...shared, displayName: 'unit', testMatch: ['<rootDir>/test/unit/**/*.test.ts'] },
+    nativeProject('ios'),
+    nativeProject('android'),
+  ],
+};

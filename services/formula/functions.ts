@@ -1,0 +1,97 @@
+import { Complex } from 'complex.js';
+
+import {
+  betweenPoles,
+  monotonic,
+  type RangeRule,
+  remainderRange,
+  risingInBoth,
+  stepped,
+  turningAtZero,
+  wave,
+} from './evaluation/enclosure';
+
+export interface RealOperation {
+  /** NaN where the result is not real. A function of one value ignores `b`. */
+  value: (a: number, b: number) => number;
+  range: RangeRule;
+}
+
+export interface FunctionDefinition {
+  /** Other spellings. */
+  aliases?: readonly string[];
+  /** How many values it takes, if not one. */
+  takes?: 'two' | 'twoOrMore';
+  /** What `name⁻¹` means. */
+  inverse?: string;
+  /** Absent for a function that only complex fields offer. */
+  real?: RealOperation;
+  /** The principal value. Absent for a function that takes real numbers only. */
+  complex?: (z: Complex) => Complex;
+}
+
+function real<Value extends RealOperation['value'], Shape extends unknown[]>(
+  value: Value,
+  rule: (value: Value, ...shape: Shape) => RangeRule,
+  ...shape: Shape
+): RealOperation {
+  return { value, range: rule(value, ...shape) };
+}
+
+const HALF_PI = Math.PI / 2;
+
+const secant = (x: number): number => 1 / Math.cos(x);
+const cosecant = (x: number): number => 1 / Math.sin(x);
+const cotangent = (x: number): number => 1 / Math.tan(x);
+const roundHalfAway = (x: number): number => (x < 0 ? -Math.round(-x) : Math.round(x));
+const flooredRemainder = (a: number, b: number): number => a - b * Math.floor(a / b);
+
+const definitions = {
+  sin: { inverse: 'asin', real: real(Math.sin, wave, HALF_PI), complex: (z) => z.sin() },
+  cos: { inverse: 'acos', real: real(Math.cos, wave, 0), complex: (z) => z.cos() },
+  tan: {
+    aliases: ['tg'],
+    inverse: 'atan',
+    real: real(Math.tan, betweenPoles, HALF_PI),
+    complex: (z) => z.tan(),
+  },
+  sec: { real: real(secant, betweenPoles, HALF_PI), complex: (z) => z.sec() },
+  csc: { aliases: ['cosec'], real: real(cosecant, betweenPoles, 0), complex: (z) => z.csc() },
+  cot: { aliases: ['ctg'], real: real(cotangent, betweenPoles, 0), complex: (z) => z.cot() },
+  asin: { aliases: ['arcsin'], real: real(Math.asin, monotonic, -1, 1), complex: (z) => z.asin() },
+  acos: { aliases: ['arccos'], real: real(Math.acos, monotonic, -1, 1), complex: (z) => z.acos() },
+  atan: {
+    aliases: ['arctan', 'arctg'],
+    real: real(Math.atan, monotonic),
+    complex: (z) => z.atan(),
+  },
+  sinh: { real: real(Math.sinh, monotonic), complex: (z) => z.sinh() },
+  cosh: { real: real(Math.cosh, turningAtZero), complex: (z) => z.cosh() },
+  tanh: { real: real(Math.tanh, monotonic), complex: (z) => z.tanh() },
+  exp: { real: real(Math.exp, monotonic), complex: (z) => z.exp() },
+  ln: { real: real(Math.log, monotonic, 0), complex: (z) => z.log() },
+  log: { real: real(Math.log10, monotonic, 0), complex: (z) => z.log().div(Math.LN10) },
+  log2: { real: real(Math.log2, monotonic, 0), complex: (z) => z.log().div(Math.LN2) },
+  sqrt: { aliases: ['√'], real: real(Math.sqrt, monotonic, 0), complex: (z) => z.sqrt() },
+  cbrt: { aliases: ['∛'], real: real(Math.cbrt, monotonic), complex: (z) => z.pow(1 / 3) },
+  abs: { real: real(Math.abs, turningAtZero), complex: (z) => new Complex(z.abs()) },
+  sign: { aliases: ['sgn'], real: real(Math.sign, stepped) },
+  floor: { real: real(Math.floor, stepped) },
+  ceil: { aliases: ['ceiling'], real: real(Math.ceil, stepped) },
+  round: { real: real(roundHalfAway, stepped) },
+  min: { takes: 'twoOrMore', real: real(Math.min, risingInBoth) },
+  max: { takes: 'twoOrMore', real: real(Math.max, risingInBoth) },
+  mod: { takes: 'two', real: { value: flooredRemainder, range: remainderRange } },
+  cis: { complex: (z) => z.mul(Complex.I).exp() },
+  conj: { complex: (z) => z.conjugate() },
+  re: { complex: (z) => new Complex(z.re) },
+  im: { complex: (z) => new Complex(z.im) },
+  arg: { complex: (z) => new Complex(z.arg()) },
+} satisfies Record<string, FunctionDefinition>;
+
+export type FunctionName = keyof typeof definitions;
+
+/** Every function of the language. The parser, the evaluators and the keyboard all read this. */
+export const FUNCTIONS: Record<FunctionName, FunctionDefinition> = definitions;
+
+export const FUNCTION_NAMES = Object.keys(definitions) as FunctionName[];

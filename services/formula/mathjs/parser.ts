@@ -1,0 +1,3 @@
+import { create, parseDependencies } from 'mathjs/number';
+
+export const { parse } = create({ parseDependencies });

@@ -1,0 +1,40 @@
+import type { Bounds, Viewport } from './types';
+
+export const MIN_SPAN = 0.01;
+export const MAX_SPAN = 1000;
+
+export const MIN_RESOLUTION = 20;
+export const MAX_RESOLUTION = 150;
+export const DEFAULT_RESOLUTION = 60;
+
+export const DEFAULT_DOMAIN: Bounds = { xMin: -5, xMax: 5, yMin: -5, yMax: 5 };
+export const DEFAULT_VIEWPORT: Viewport = { ...DEFAULT_DOMAIN, equalScales: true };
+
+/** Values beyond this size are gaps, like those that are not finite. */
+export const MAX_PLOTTED_VALUE = 1e6;
+
+export const UNDEFINED_MESSAGE = 'Function undefined on this domain';
+
+export function isGap(value: number): boolean {
+  return !(value >= -MAX_PLOTTED_VALUE && value <= MAX_PLOTTED_VALUE);
+}
+
+/** Whether a plot with this share of its samples defined shows UNDEFINED_MESSAGE. */
+export function isMostlyUndefined(definedShare: number): boolean {
+  return definedShare < 0.1;
+}
+
+/** Why [min, max] cannot be a domain or an interval, or null if it can. */
+export function spanError(
+  min: number,
+  max: number,
+  minName: string,
+  maxName: string,
+): string | null {
+  if (!(min < max)) return `${minName} must be less than ${maxName}`;
+  // Rounded, so that 1 to 1.01 counts as the 0.01 that was meant.
+  const span = Number((max - min).toPrecision(8));
+  if (span < MIN_SPAN || span > MAX_SPAN)
+    return `The span must be between ${MIN_SPAN} and ${MAX_SPAN}`;
+  return null;
+}
