@@ -7,6 +7,9 @@ export const MIN_RESOLUTION = 20;
 export const MAX_RESOLUTION = 150;
 export const DEFAULT_RESOLUTION = 60;
 
+export const MIN_ZOOM = 0.4;
+export const MAX_ZOOM = 8;
+
 export const DEFAULT_DOMAIN: Bounds = { xMin: -5, xMax: 5, yMin: -5, yMax: 5 };
 export const DEFAULT_VIEWPORT: Viewport = { ...DEFAULT_DOMAIN, equalScales: true };
 
@@ -32,9 +35,14 @@ export function spanError(
   maxName: string,
 ): string | null {
   if (!(min < max)) return `${minName} must be less than ${maxName}`;
+  if (isGap(min) || isGap(max)) return 'Both ends must be between −10⁶ and 10⁶';
   // Rounded, so that 1 to 1.01 counts as the 0.01 that was meant.
-  const span = Number((max - min).toPrecision(8));
+  const span = Number((max - min).toPrecision(7));
   if (span < MIN_SPAN || span > MAX_SPAN)
     return `The span must be between ${MIN_SPAN} and ${MAX_SPAN}`;
   return null;
+}
+
+export function boundsError({ xMin, xMax, yMin, yMax }: Bounds): string | null {
+  return spanError(xMin, xMax, 'x min', 'x max') ?? spanError(yMin, yMax, 'y min', 'y max');
 }
