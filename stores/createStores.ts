@@ -5,6 +5,7 @@ import type { KeyValueStorage } from '@/services/storage/KeyValueStorage';
 import { StoredValue } from '@/services/storage/StoredValue';
 
 import { createFavoritesStore, type FavoritesStore } from './favoritesStore';
+import { createInteractionStore, type InteractionStore } from './interactionStore';
 import { createKeyboardStore, type KeyboardStore } from './keyboardStore';
 import { persist } from './persistence';
 import { createToastStore, type ToastStore } from './toastStore';
@@ -16,6 +17,7 @@ export interface Stores {
   view: StoreApi<ViewStore>;
   favorites: StoreApi<FavoritesStore>;
   keyboard: StoreApi<KeyboardStore>;
+  interaction: StoreApi<InteractionStore>;
   toasts: StoreApi<ToastStore>;
   /** Resolves once storage has been read. */
   loaded: Promise<unknown>;
@@ -29,6 +31,8 @@ export function createStores(storage: KeyValueStorage): Stores {
   const workspace = createWorkspaceStore();
   const view = createViewStore();
   const favorites = createFavoritesStore();
+  const keyboard = createKeyboardStore();
+  const interaction = createInteractionStore();
   const toasts = createToastStore();
   let isFailing = false;
 
@@ -62,5 +66,5 @@ export function createStores(storage: KeyValueStorage): Stores {
   }
 
   const loaded = Promise.all(persisted.map((each) => each.loaded));
-  return { workspace, view, favorites, keyboard: createKeyboardStore(), toasts, loaded, flush };
+  return { workspace, view, favorites, keyboard, interaction, toasts, loaded, flush };
 }

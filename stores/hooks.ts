@@ -45,3 +45,16 @@ export function useViewSetting<Name extends keyof ViewState>(
 export function useToast(): ToastStore['show'] {
   return useStore(useStores().toasts, ({ show }) => show);
 }
+
+/** Whether the formula keyboard is up: anywhere, or in the given screen or sheet. */
+export function useIsTyping(hostId?: string): boolean {
+  return useStore(
+    useStores().keyboard,
+    ({ editor }) => editor !== null && (!hostId || editor.hostId === hostId),
+  );
+}
+
+/** The share of its full resolution at which a plot should draw now. */
+export function useDetail(): number {
+  return useStore(useStores().interaction, ({ detail }) => detail);
+}

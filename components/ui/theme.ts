@@ -29,6 +29,9 @@ export const TOUCH_TARGET = 44;
 
 export const MOTION_MS = 200;
 
+/** How far text follows the system's size setting, so that the plot keeps its room. */
+export const MAX_FONT_SCALE = 1.5;
+
 export const fonts = {
   regular: 'Inter_400Regular',
   medium: 'Inter_500Medium',

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useIsTyping } from '@/stores/hooks';
+
+import { Card } from './Card';
+import { Icon } from './Icon';
+import type { IconButtonProps } from './IconButton';
+import { Text } from './Text';
+import { radius, space } from './theme';
+import { Touchable } from './Touchable';
+import { useLayout } from './useLayout';
+
+/** A plot's ActionButtons. On a phone they give their room to the keyboard. */
+export function ActionBar({ children }: { children: ReactNode }): ReactNode {
+  const { isLarge } = useLayout();
+  const isTyping = useIsTyping();
+  return <Card style={[styles.bar, isTyping && !isLarge && styles.hidden]}>{children}</Card>;
+}
+
+export function ActionButton({ icon, label, color, onPress }: IconButtonProps): ReactNode {
+  return (
+    <Touchable aria-label={label} onPress={() => onPress()} style={styles.action}>
+      <Icon name={icon} color={color} />
+      <Text variant="tiny" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', gap: 0, paddingHorizontal: space.xs, paddingVertical: 0 },
+  hidden: { display: 'none' },
+  action: {
+    flexGrow: 1,
+    minWidth: 44,
+    minHeight: 58,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 3,
+    borderRadius: radius.md,
+  },
+});

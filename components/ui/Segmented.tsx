@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from './Text';
+import { colors, radius, space, TOUCH_TARGET } from './theme';
+import { Touchable } from './Touchable';
+
+export interface Segment<Value> {
+  value: Value;
+  label: string;
+  /** A sign to show in place of the label, which is then only spoken. */
+  sign?: string;
+  testID?: string;
+}
+
+interface Props<Value> {
+  /** What is being chosen, for screen readers. */
+  label: string;
+  segments: readonly Segment<Value>[];
+  value: Value;
+  onChange(value: Value): void;
+}
+
+export function Segmented<Value>({ label, segments, value, onChange }: Props<Value>): ReactNode {
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.track}>
+      {segments.map((segment) => {
+        const isChosen = segment.value === value;
+        return (
+          <Touchable
+            key={segment.label}
+            testID={segment.testID}
+            role="radio"
+            aria-label={segment.label}
+            aria-checked={isChosen}
+            onPress={() => onChange(segment.value)}
+            style={[styles.segment, isChosen && styles.chosen]}
+          >
+            <Text
+              variant={segment.sign ? 'title' : 'label'}
+              color={isChosen ? colors.cyan : colors.muted}
+              maxFontSizeMultiplier={1.3}
+              style={styles.text}
+            >
+              {segment.sign ?? segment.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: {
+    flexDirection: 'row',
+    flexShrink: 1,
+    width: '100%',
+    borderRadius: radius.md + 2,
+    backgroundColor: colors.panel,
+  },
+  segment: {
+    flexGrow: 1,
+    minHeight: TOUCH_TARGET,
+    justifyContent: 'center',
+    paddingHorizontal: space.xs / 2,
+    borderRadius: radius.md + 2,
+    borderWidth: 3,
+    borderColor: colors.panel,
+  },
+  chosen: { backgroundColor: colors.highlight },
+  text: { textAlign: 'center' },
+});
