@@ -11,6 +11,7 @@ const ES_MODULE_PACKAGES = [
 
 const shared = {
   modulePathIgnorePatterns: ['<rootDir>/bench/', '<rootDir>/dist'],
+  transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/$1',
@@ -31,7 +32,12 @@ const nativeProject = (platform) => ({
 module.exports = {
   testTimeout: 60_000,
   projects: [
-    { ...shared, displayName: 'unit', testMatch: ['<rootDir>/test/unit/**/*.test.ts'] },
+    {
+      ...shared,
+      displayName: 'unit',
+      transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
+      testMatch: ['<rootDir>/test/unit/**/*.test.ts'],
+    },
     nativeProject('ios'),
     nativeProject('android'),
   ],

@@ -27,6 +27,8 @@ export const radius = { sm: 8, md: 12, lg: 16, pill: 999 } as const;
 
 export const TOUCH_TARGET = 44;
 
+export const TICK_FONT_SIZE = 11.5;
+
 export const MOTION_MS = 200;
 
 /** How far text follows the system's size setting, so that the plot keeps its room. */

@@ -1,4 +1,4 @@
-import { DEFAULT_CAMERA } from '../geometry/camera';
+import { DEFAULT_CAMERA } from '../geometry/space/camera';
 import type { Plot } from './expression';
 import type { Tab, ViewState } from './viewState';
 

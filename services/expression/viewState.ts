@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { DEFAULT_CAMERA } from '../geometry/camera';
+import { DEFAULT_CAMERA } from '../geometry/space/camera';
 import { DEFAULT_VIEWPORT, MAX_ZOOM, MIN_ZOOM } from '../geometry/limits';
 import { finiteNumber, numberBetween, ViewportSchema } from './common';
 import { COMPLEX_MODES } from './complex';

@@ -3,6 +3,8 @@ import * as v from 'valibot';
 import { ExpressionSchema } from '../expression/expression';
 import { isComparable } from '../expression/workspace';
 
+export const MAX_FAVORITES = 500;
+
 const timestamp = v.pipe(v.string(), v.isoTimestamp());
 
 export const FavoriteSchema = v.pipe(

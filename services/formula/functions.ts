@@ -15,6 +15,8 @@ export interface RealOperation {
   /** NaN where the result is not real. A function of one value ignores `b`. */
   value: (a: number, b: number) => number;
   range: RangeRule;
+  /** Whether rounding has carried a result onto a value that it only approaches. */
+  saturates?: (result: number, a: number, b: number) => boolean;
 }
 
 export interface FunctionDefinition {
@@ -67,8 +69,14 @@ const definitions = {
   },
   sinh: { real: real(Math.sinh, monotonic), complex: (z) => z.sinh() },
   cosh: { real: real(Math.cosh, turningAtZero), complex: (z) => z.cosh() },
-  tanh: { real: real(Math.tanh, monotonic), complex: (z) => z.tanh() },
-  exp: { real: real(Math.exp, monotonic), complex: (z) => z.exp() },
+  tanh: {
+    real: { ...real(Math.tanh, monotonic), saturates: (result) => Math.abs(result) === 1 },
+    complex: (z) => z.tanh(),
+  },
+  exp: {
+    real: { ...real(Math.exp, monotonic), saturates: (result) => result === 0 },
+    complex: (z) => z.exp(),
+  },
   ln: { real: real(Math.log, monotonic, 0), complex: (z) => z.log() },
   log: { real: real(Math.log10, monotonic, 0), complex: (z) => z.log().div(Math.LN10) },
   log2: { real: real(Math.log2, monotonic, 0), complex: (z) => z.log().div(Math.LN2) },

@@ -69,3 +69,9 @@ export function isImplicitEquation(typed: string): boolean {
   const { tree } = parseFormula(typed, 'implicit2d');
   return tree?.type === 'binary' && tree.operator === '=';
 }
+
+/** What a field needs before its formula can be used, or null if it is ready. */
+export function whatIsNeeded({ ok, tree }: ParseResult): string | null {
+  if (!ok) return 'Fix the formula first';
+  return tree ? null : 'Type a formula first';
+}

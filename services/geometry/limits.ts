@@ -16,15 +16,8 @@ export const DEFAULT_VIEWPORT: Viewport = { ...DEFAULT_DOMAIN, equalScales: true
 /** Values beyond this size are gaps, like those that are not finite. */
 export const MAX_PLOTTED_VALUE = 1e6;
 
-export const UNDEFINED_MESSAGE = 'Function undefined on this domain';
-
 export function isGap(value: number): boolean {
   return !(value >= -MAX_PLOTTED_VALUE && value <= MAX_PLOTTED_VALUE);
-}
-
-/** Whether a plot with this share of its samples defined shows UNDEFINED_MESSAGE. */
-export function isMostlyUndefined(definedShare: number): boolean {
-  return definedShare < 0.1;
 }
 
 /** Why [min, max] cannot be a domain or an interval, or null if it can. */

@@ -22,6 +22,19 @@ export interface Viewport extends Bounds {
   equalScales: boolean;
 }
 
+/** A window of the plane and the box that shows it. */
+export interface Frame {
+  bounds: Bounds;
+  size: Size;
+  /** The share of the full resolution at which to sample. */
+  detail: number;
+}
+
+export interface Range {
+  min: number;
+  max: number;
+}
+
 /** Angles in radians; a zoom of 1 frames the whole box. */
 export interface Camera {
   yaw: number;

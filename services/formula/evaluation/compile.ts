@@ -13,10 +13,16 @@ type RegionSampler = (xMin: number, xMax: number, yMin?: number, yMax?: number) 
 export interface CompiledFormula extends PointSampler, RowSamplers {
   /** Bounds over a rectangle. The next call overwrites the returned object. */
   enclose: RegionSampler;
+  /** Whether it is zero at a point, to within its own rounding error. Underflow is not zero. */
+  vanishesAt(x: number, y?: number): boolean;
+  /** The work of one evaluation, in arithmetic steps. Samplers divide their budgets by it. */
+  cost: number;
 }
 
-function createPointSampler({ slots, steps, result }: Program): PointSampler {
-  const values = slots.map(({ constant }) => constant);
+const STEPS_PER_CALL = 4;
+const ROUNDING_REACH = 1e-13;
+
+function createPointSampler({ steps, result }: Program, values: number[]): PointSampler {
   return (x, y = 0) => {
     values[X_SLOT] = x;
     values[Y_SLOT] = y;
@@ -54,7 +60,21 @@ function createRegionSampler({ slots, steps, result }: Program): RegionSampler {
 
 export function compile(tree: Tree): CompiledFormula {
   const program = buildProgram(tree);
-  return Object.assign(createPointSampler(program), createRowSamplers(program), {
-    enclose: createRegionSampler(program),
-  });
+  const values = program.slots.map(({ constant }) => constant);
+  const valueAt = createPointSampler(program, values);
+  const enclose = createRegionSampler(program);
+
+  function vanishesAt(x: number, y = 0): boolean {
+    if (!Number.isFinite(valueAt(x, y))) return false;
+    const isSaturated = program.steps.some(({ operation, target, left, right }) =>
+      operation.saturates?.(values[target], values[left], values[right]),
+    );
+    // Terms that cancel widen the bounds just as they magnify rounding error.
+    const reach = ROUNDING_REACH * Math.max(Math.abs(x), Math.abs(y), 1);
+    const { low, high } = enclose(x - reach, x + reach, y - reach, y + reach);
+    return !isSaturated && low <= 0 && high >= 0 && Number.isFinite(high - low);
+  }
+
+  const cost = program.steps.length + STEPS_PER_CALL;
+  return Object.assign(valueAt, createRowSamplers(program), { enclose, vanishesAt, cost });
 }

@@ -20,6 +20,9 @@ export interface Operation extends RealOperation {
   kernel?: RowKernel;
 }
 
+const underflows = (result: number, a: number, b: number): boolean =>
+  result === 0 && a !== 0 && b !== 0;
+
 export const add: Operation = {
   value: (a, b) => a + b,
   range: sumRange,
@@ -39,6 +42,7 @@ export const subtract: Operation = {
 export const multiply: Operation = {
   value: (a, b) => a * b,
   range: productRange,
+  saturates: underflows,
   kernel(out, a, b, count) {
     for (let i = 0; i < count; i++) out[i] = a[i] * b[i];
   },
@@ -47,6 +51,7 @@ export const multiply: Operation = {
 export const divide: Operation = {
   value: (a, b) => a / b,
   range: quotientRange,
+  saturates: underflows,
   kernel(out, a, b, count) {
     for (let i = 0; i < count; i++) out[i] = a[i] / b[i];
   },
@@ -59,11 +64,16 @@ export const power: Operation = {
   // JavaScript has NaN ** 0 = 1, which would fill a gap.
   value: (base, exponent) => (exponent === 0 && Number.isNaN(base) ? NaN : base ** exponent),
   range: powerRange,
+  saturates: underflows,
 };
 
 /** A power with a fixed whole exponent other than zero, which is passed as the second value. */
 export function wholePower(exponent: number): Operation {
-  return { value: Math.pow, range: turningAtZero((base) => base ** exponent) };
+  return {
+    value: Math.pow,
+    range: turningAtZero((base) => base ** exponent),
+    saturates: underflows,
+  };
 }
 
 /** The power `numerator / denominator`, whose odd denominator makes it real for negatives too. */

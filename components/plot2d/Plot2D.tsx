@@ -1,0 +1,99 @@
+import { type ReactNode, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Svg } from 'react-native-svg';
+
+import { coordinateLabel } from '@/services/geometry/ticks';
+import type { Frame, Point } from '@/services/geometry/types';
+import { panned, pixelOf, toPlane, type ViewLimits, zoomed } from '@/services/geometry/viewport';
+
+import { GestureSurface } from '../ui/GestureSurface';
+import type { GestureHandlers } from '../ui/plotGesture';
+import { type Axes, XY_AXES } from './axes';
+import { Grid } from './Grid';
+import { TickLabels } from './TickLabels';
+import type { PlotView } from './usePlotView';
+
+/** Something on the plot that a finger has taken hold of. */
+export interface Grab {
+  /** Gets the finger's place in the plane. */
+  move(to: Point): void;
+  release(): void;
+}
+
+interface Props {
+  view: PlotView;
+  /** What is drawn, for screen readers. The window is added to it. */
+  description: string;
+  axes?: Axes;
+  limits?: ViewLimits;
+  /** Gets a place in the plane, as does `onGrab`. */
+  onTap?(at: Point, frame: Frame): void;
+  onDoubleTap?(): void;
+  /** If it returns a grab, the drag moves that and the view holds still. */
+  onGrab?(at: Point, frame: Frame): Grab | null;
+  /** SVG marks, drawn over the grid and under its numbers. */
+  children?: ReactNode;
+  /** SVG marks drawn over everything. */
+  labels?: ReactNode;
+}
+
+function describeWindow(frame: Frame, { across, up }: Axes): string {
+  const { xMin, xMax, yMin, yMax } = frame.bounds;
+  const pixel = pixelOf(frame);
+  const [left, right] = [xMin, xMax].map((x) => coordinateLabel(x, pixel.x));
+  const [bottom, top] = [yMin, yMax].map((y) => coordinateLabel(y, pixel.y));
+  return `${across} from ${left} to ${right}, ${up} from ${bottom} to ${top}`;
+}
+
+/** The one 2D plot: a grid with numbered axes that can be panned and pinched. */
+export function Plot2D(props: Props): ReactNode {
+  const { view, description, axes = XY_AXES, limits, onTap, onGrab } = props;
+  const { frame, viewport } = view;
+  const grab = useRef<Grab | null | undefined>(null);
+
+  const handlers: GestureHandlers = {
+    onTouch(at) {
+      grab.current = frame && onGrab?.(toPlane(frame, at), frame);
+    },
+    onDrag(by, at) {
+      if (!frame) return;
+      if (grab.current) grab.current.move(toPlane(frame, at));
+      else viewport.change((current) => panned(current, frame.size, by, limits));
+    },
+    onZoom(factor, about) {
+      if (!frame || grab.current) return;
+      viewport.change((current) => zoomed(current, frame.size, factor, about, limits));
+    },
+    onRelease() {
+      grab.current?.release();
+      grab.current = null;
+      viewport.commit();
+    },
+    onTap: (at) => frame && onTap?.(toPlane(frame, at), frame),
+    onDoubleTap: props.onDoubleTap,
+  };
+
+  return (
+    <GestureSurface
+      testID="plot-2d"
+      aria-label={frame ? `${description}, ${describeWindow(frame, axes)}` : description}
+      handlers={handlers}
+      onLayout={view.onLayout}
+    >
+      {frame && (
+        <View aria-hidden style={styles.drawing}>
+          <Svg {...frame.size}>
+            <Grid frame={frame} />
+            {props.children}
+            <TickLabels frame={frame} axes={axes} />
+            {props.labels}
+          </Svg>
+        </View>
+      )}
+    </GestureSurface>
+  );
+}
+
+const styles = StyleSheet.create({
+  drawing: { position: 'absolute', top: 0, left: 0, pointerEvents: 'none', userSelect: 'none' },
+});

@@ -1,0 +1,93 @@
+import { clamp } from '../../numbers/clamp';
+import type { Profile } from '../profile';
+import { findCut } from '../refine/cuts';
+import type { Point, Range } from '../types';
+
+export interface Tracing {
+  profile: Profile;
+  /** The values that can be seen. */
+  view: Range;
+  /** A difference in value too small to see. */
+  tolerance: number;
+  /** Roughly how many evaluations one column may use. */
+  evaluations: number;
+  draw(from: Point, to: Point): void;
+}
+
+const EVALUATIONS_PER_CUT = 100;
+const MOST_SPLITS = 3;
+const MOST_NARROWINGS = 10;
+
+export function pointBetween(profile: Profile, from: Point, to: Point): Point {
+  const x = (from.x + to.x) / 2;
+  return { x, y: profile.valueAt(x) };
+}
+
+/** The highest (`sign` 1) or lowest (−1) point, found by following the bounds. It is a true sample. */
+function findExtreme(tracing: Tracing, from: Point, to: Point, sign: 1 | -1): Point {
+  const { profile, view, tolerance, evaluations } = tracing;
+  const edgeOfView = sign > 0 ? view.max : -view.min;
+  function promiseOf(left: Point, right: Point): number {
+    const { low, high } = profile.enclose(left.x, right.x);
+    return sign > 0 ? high : -low;
+  }
+
+  let best = sign * from.y > sign * to.y ? from : to;
+  let promise = promiseOf(from, to);
+  for (let halvings = clamp(evaluations / 6, 3, 40); halvings > 0; halvings--) {
+    if (Math.min(promise, edgeOfView) - sign * best.y <= tolerance) break;
+    const middle = pointBetween(profile, from, to);
+    if (sign * middle.y > sign * best.y) best = middle;
+    const onLeft = promiseOf(from, middle);
+    const onRight = promiseOf(middle, to);
+    if (onLeft > onRight) to = middle;
+    else from = middle;
+    promise = Math.max(onLeft, onRight);
+  }
+  return best;
+}
+
+function traceUnbroken(tracing: Tracing, from: Point, to: Point): void {
+  const extremes = [findExtreme(tracing, from, to, 1), findExtreme(tracing, from, to, -1)];
+  let last = from;
+  for (const next of [...extremes.sort((a, b) => a.x - b.x), to]) {
+    if (next !== last) tracing.draw(last, next);
+    last = next;
+  }
+}
+
+function mayBreak(profile: Profile, from: Point, to: Point): boolean {
+  const { low, unbroken } = profile.enclose(from.x, to.x);
+  return !unbroken && !Number.isNaN(low);
+}
+
+function traceParts(tracing: Tracing, from: Point, to: Point, splits: number): void {
+  const { profile, view, tolerance, evaluations, draw } = tracing;
+  const { low, high, unbroken } = profile.enclose(from.x, to.x);
+  if (!(high >= view.min && low <= view.max)) return;
+  if (unbroken) return traceUnbroken(tracing, from, to);
+
+  const middle = pointBetween(profile, from, to);
+  if (mayBreak(profile, from, middle) && mayBreak(profile, middle, to)) {
+    const canSplit = splits >= 1;
+    if (!canSplit && Math.abs(from.y - 2 * middle.y + to.y) <= tolerance) return draw(from, to);
+    // Where breaks are too many to draw, the first stands for the rest.
+    if (splits > -MOST_NARROWINGS) traceParts(tracing, from, middle, splits - 1);
+    if (canSplit) traceParts(tracing, middle, to, splits - 1);
+    return;
+  }
+
+  const cut = findCut(profile, from.x, to.x, {
+    tolerance,
+    halvings: clamp(evaluations / 3, 12, 32),
+  });
+  if (!cut) return draw(from, to);
+  draw(from, { x: cut.before.at, y: cut.before.value });
+  draw({ x: cut.after.at, y: cut.after.value }, to);
+}
+
+/** Draws all that a curve does within one column of pixels: its spikes, swings and breaks. */
+export function traceColumn(tracing: Tracing, from: Point, to: Point): void {
+  const splits = Math.min(Math.log2(tracing.evaluations / EVALUATIONS_PER_CUT), MOST_SPLITS);
+  traceParts(tracing, from, to, splits);
+}

@@ -1,0 +1,92 @@
+import { clamp } from '../numbers/clamp';
+import type { Bounds, Frame, Point, Polyline } from './types';
+import { contains, toPixels, toPlane } from './viewport';
+
+/** Adds a segment, extending the last polyline if that is where it starts. */
+export function addSegment(
+  polylines: Polyline[],
+  x0: number,
+  y0: number,
+  x1: number,
+  y1: number,
+): void {
+  const last = polylines[polylines.length - 1];
+  if (last && last[last.length - 2] === x0 && last[last.length - 1] === y0) last.push(x1, y1);
+  else polylines.push([x0, y0, x1, y1]);
+}
+
+export function pointsOf(polyline: Polyline): Point[] {
+  const points: Point[] = [];
+  for (let i = 0; i < polyline.length; i += 2) points.push({ x: polyline[i], y: polyline[i + 1] });
+  return points;
+}
+
+/** The shares of a move at which it enters and leaves the band from `min` to `max`. */
+function sharesInside(start: number, move: number, min: number, max: number): [number, number] {
+  if (move === 0) return start >= min && start <= max ? [0, 1] : [1, 0];
+  const atMin = (min - start) / move;
+  const atMax = (max - start) / move;
+  return move > 0 ? [atMin, atMax] : [atMax, atMin];
+}
+
+function addPartInside(parts: Polyline[], from: Point, to: Point, bounds: Bounds): void {
+  const [entersX, leavesX] = sharesInside(from.x, to.x - from.x, bounds.xMin, bounds.xMax);
+  const [entersY, leavesY] = sharesInside(from.y, to.y - from.y, bounds.yMin, bounds.yMax);
+  const enters = Math.max(entersX, entersY, 0);
+  const leaves = Math.min(leavesX, leavesY, 1);
+  if (enters > leaves) return;
+  const at = (share: number, axis: keyof Point): number =>
+    from[axis] * (1 - share) + to[axis] * share;
+  addSegment(parts, at(enters, 'x'), at(enters, 'y'), at(leaves, 'x'), at(leaves, 'y'));
+}
+
+function clipPolyline(line: Polyline, bounds: Bounds): Polyline[] {
+  let from = { x: line[0], y: line[1] };
+  let wasInside = contains(bounds, from);
+  if (line.length === 2) return wasInside ? [line] : [];
+  const parts: Polyline[] = [];
+  for (let i = 2; i < line.length; i += 2) {
+    const to = { x: line[i], y: line[i + 1] };
+    const isInside = contains(bounds, to);
+    if (wasInside && isInside) addSegment(parts, from.x, from.y, to.x, to.y);
+    else addPartInside(parts, from, to, bounds);
+    from = to;
+    wasInside = isInside;
+  }
+  return parts;
+}
+
+export function clipPolylines(polylines: Polyline[], bounds: Bounds): Polyline[] {
+  return polylines.flatMap((line) => clipPolyline(line, bounds));
+}
+
+export function distanceBetween(a: Point, b: Point): number {
+  return Math.hypot(a.x - b.x, a.y - b.y);
+}
+
+export function nearestOnSegment(from: Point, to: Point, target: Point): Point {
+  const dx = to.x - from.x;
+  const dy = to.y - from.y;
+  const along = ((target.x - from.x) * dx + (target.y - from.y) * dy) / (dx * dx + dy * dy || 1);
+  const share = clamp(along, 0, 1);
+  return { x: from.x + share * dx, y: from.y + share * dy };
+}
+
+/** The point of the polylines that looks nearest to `target`, and how many pixels away it is. */
+export function nearestOnPolylines(
+  polylines: Polyline[],
+  target: Point,
+  frame: Frame,
+): { point: Point; pixels: number } {
+  const aim = toPixels(frame, target);
+  let nearest = { point: target, pixels: Infinity };
+  for (const line of polylines) {
+    const points = pointsOf(line).map((point) => toPixels(frame, point));
+    points.forEach((from, index) => {
+      const candidate = nearestOnSegment(from, points[index + 1] ?? from, aim);
+      const pixels = distanceBetween(candidate, aim);
+      if (pixels < nearest.pixels) nearest = { point: toPlane(frame, candidate), pixels };
+    });
+  }
+  return nearest;
+}

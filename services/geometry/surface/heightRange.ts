@@ -1,0 +1,118 @@
+import { roundToStep } from '../../numbers/round';
+import { cornerAt } from '../lattice';
+import { isGap, MAX_PLOTTED_VALUE } from '../limits';
+import { descend } from '../refine/descend';
+import { bulkOf } from '../spread';
+import { tidyStep } from '../ticks';
+import type { Range } from '../types';
+import type { SurfaceSamples } from './sampleSurface';
+
+export interface HeightRange extends Range {
+  /** Some of the surface lies beyond it. */
+  isClipped: boolean;
+}
+
+type Side = keyof Range;
+
+const NO_HEIGHTS: HeightRange = { min: -5, max: 5, isClipped: false };
+const FLAT_SHARE = 1e-9;
+const POLE_TAIL_SHARE = 0.04;
+/** Growth is clipped once it would flatten the rest of the surface this many times over. */
+const RUNAWAY_RATIO = 10;
+
+/** The indices of the lowest and highest samples that are not gaps; −1 if all are. */
+function extremeCorners(values: Float64Array): Range {
+  const corners = { min: -1, max: -1 };
+  let lowest = MAX_PLOTTED_VALUE;
+  let highest = -MAX_PLOTTED_VALUE;
+  for (let index = 0; index < values.length; index++) {
+    const value = values[index];
+    if (value <= lowest && value >= -MAX_PLOTTED_VALUE) {
+      lowest = value;
+      corners.min = index;
+    }
+    if (value >= highest && value <= MAX_PLOTTED_VALUE) {
+      highest = value;
+      corners.max = index;
+    }
+  }
+  return corners;
+}
+
+/** What lies beyond an extreme sample, found by climbing on from it. */
+function whatLiesBeyond(
+  samples: SurfaceSamples,
+  corner: number,
+  side: Side,
+  span: number,
+): 'summit' | 'pole' | 'growth' {
+  const { formula, xs, ys, values } = samples;
+  const sign = side === 'max' ? -1 : 1;
+  const start = cornerAt(samples, corner);
+  const stride = { x: xs[1] - xs[0], y: ys[1] - ys[0] };
+  const floor = sign * values[corner] - span / 2;
+  const climb = descend((x, y) => sign * formula(x, y), {
+    start,
+    stride,
+    floor,
+    isLevel: (lowest, highestNearby) => highestNearby - lowest < span / 1000,
+  });
+  if (!(climb.height <= floor)) return 'summit';
+  const { low, high } = formula.enclose(
+    start.x - stride.x,
+    start.x + stride.x,
+    start.y - stride.y,
+    start.y + stride.y,
+  );
+  return Number.isFinite(side === 'max' ? high : low) ? 'growth' : 'pole';
+}
+
+function withRims({ cuts }: SurfaceSamples, { min, max }: Range): Range {
+  for (const { before, after } of cuts.values()) {
+    for (const { value } of [before, after]) {
+      if (isGap(value)) continue;
+      min = Math.min(min, value);
+      max = Math.max(max, value);
+    }
+  }
+  return { min, max };
+}
+
+function heightsOf(samples: SurfaceSamples): HeightRange | null {
+  const { formula, values } = samples;
+  const corners = extremeCorners(values);
+  if (corners.min < 0) return null;
+  const sampled = { min: values[corners.min], max: values[corners.max] };
+  const span = sampled.max - sampled.min;
+  const isZero = [corners.min, corners.max]
+    .map((corner) => cornerAt(samples, corner))
+    .every(({ x, y }) => formula.vanishesAt(x, y));
+  if (isZero && span < FLAT_SHARE) return { min: 0, max: 0, isClipped: false };
+
+  const range = { ...withRims(samples, sampled), isClipped: false };
+  if (span <= FLAT_SHARE * Math.abs(sampled.max)) return range;
+  for (const side of ['min', 'max'] as const) {
+    const beyond = whatLiesBeyond(samples, corners[side], side, span);
+    if (beyond === 'summit') continue;
+    const bulk = bulkOf(values, beyond === 'pole' ? POLE_TAIL_SHARE : 0.25);
+    const kept = { min: Math.max(bulk.min, sampled.min), max: Math.min(bulk.max, sampled.max) };
+    const keptSpan = kept.max - kept.min;
+    const isRunaway = Math.abs(sampled[side] - kept[side]) > RUNAWAY_RATIO * keptSpan;
+    if (!(keptSpan > 0) || (beyond === 'growth' && !isRunaway)) continue;
+    const step = tidyStep(keptSpan / 10);
+    range[side] = roundToStep(kept[side] + (side === 'max' ? -step : step) / 2, step);
+    range.isClipped = true;
+  }
+  return range;
+}
+
+/** One z-range that shows the shape of all the surfaces: whole, unless a pole or growth would flatten it. */
+export function heightRangeOf(surfaces: SurfaceSamples[]): HeightRange {
+  const ranges = surfaces.map(heightsOf).filter((range) => range !== null);
+  if (ranges.length === 0) return NO_HEIGHTS;
+  const min = Math.min(...ranges.map((range) => range.min));
+  const max = Math.max(...ranges.map((range) => range.max));
+  const isClipped = ranges.some((range) => range.isClipped);
+  const isFlat = max - min <= FLAT_SHARE * Math.abs(max);
+  return isFlat ? { min: max - 1, max: max + 1, isClipped } : { min, max, isClipped };
+}
