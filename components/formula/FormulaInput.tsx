@@ -56,7 +56,7 @@ export function FormulaInput(props: FormulaInputProps): ReactNode {
       style={[
         styles.box,
         prefix ? styles.wideBox : styles.numberBox,
-        isEditing && { borderColor: color },
+        isEditing && { borderColor: color, borderBottomColor: hasError ? colors.red : color },
         hasError && styles.underlined,
       ]}
     >

@@ -48,7 +48,13 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
             style={[styles.tab, isWide ? styles.railTab : styles.barTab]}
           >
             <Icon name={ITEMS[tab].icon} color={color} size={24} />
-            <Text variant="tiny" color={color} numberOfLines={1} maxFontSizeMultiplier={1.15}>
+            <Text
+              variant="tiny"
+              color={color}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.15}
+              style={styles.label}
+            >
               {ITEMS[tab].label}
             </Text>
           </Touchable>
@@ -73,6 +79,7 @@ const styles = StyleSheet.create({
     gap: 3,
     borderRadius: radius.md,
   },
-  barTab: { height: 58, minWidth: 44 },
+  barTab: { height: 58 },
+  label: { minWidth: 44, textAlign: 'center' },
   railTab: { width: 84, maxHeight: 72 },
 });

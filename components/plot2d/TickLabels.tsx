@@ -87,7 +87,7 @@ export const TickLabels = memo(function TickLabels(props: Props): ReactNode {
   return (
     <G textAnchor="middle" fill={colors.muted} fontFamily={fonts.regular} fontSize={fontSize}>
       {/* A dark outline keeps lines from crossing the digits. */}
-      <G stroke={colors.background} strokeWidth={5} strokeLinejoin="round">
+      <G stroke={colors.background} strokeWidth={3.5} strokeLinejoin="round">
         {textsOf(numbers)}
       </G>
       {textsOf(numbers)}

@@ -21,7 +21,7 @@ export interface Tick {
   pixel: number;
 }
 
-const TICK_SPACING = 52;
+const TICK_SPACING = 58;
 const DIGIT_WIDTH = 0.62;
 
 export function widthOfLabel(text: string, fontSize: number): number {

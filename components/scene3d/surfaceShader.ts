@@ -26,7 +26,9 @@ const fragmentShader = /* glsl */ `
   varying vec3 vPaint;
   varying vec3 vInBox;
 
-  const vec3 KEY_LIGHT = vec3(-0.38, 0.68, 0.63);
+  const vec3 KEY_LIGHT = vec3(-0.34, 0.58, 0.74);
+  // Blue, so that the palest colours do not turn grey.
+  const vec3 SHADOW = vec3(0.26, 0.36, 0.6);
 
   vec3 colourAt(float shade) {
     float place = clamp(shade, 0.0, 1.0) * float(${RAMP_STOPS - 1});
@@ -57,7 +59,8 @@ const fragmentShader = /* glsl */ `
     if (dot(facing, triangle) < 0.0) facing = -facing;
 
     float headOn = clamp(dot(facing, toEye), 0.0, 1.0);
-    float light = 0.36 + 0.52 * max(dot(facing, KEY_LIGHT), 0.0) + 0.2 * headOn;
+    float lit = 0.78 * max(dot(facing, KEY_LIGHT), 0.0) + 0.32 * headOn;
+    vec3 light = mix(SHADOW, vec3(1.0), lit);
     float gleam = pow(max(dot(facing, normalize(KEY_LIGHT + toEye)), 0.0), 48.0);
     vec3 base = colourAt(vPaint.z);
     vec3 colour = base * (light + 0.22 * pow(1.0 - headOn, 3.0)) + 0.2 * gleam;

@@ -30,7 +30,7 @@ export function Wordmark(): ReactNode {
 const styles = StyleSheet.create({
   wordmark: {
     position: 'absolute',
-    top: space.xs,
+    top: space.md,
     alignSelf: 'center',
     gap: space.xs,
     pointerEvents: 'none',

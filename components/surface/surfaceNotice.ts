@@ -23,8 +23,9 @@ export function surfaceNotice(
       bounds && (() => onDomainChange(withinLimits(tidyBounds(bounds)))),
     );
   }
-  if (!heights.isClipped) return null;
-  return {
-    message: `Clipped to z from ${formatNumber(heights.min, 3)} to ${formatNumber(heights.max, 3)}`,
-  };
+  if (heights.clipped.length === 0) return null;
+  const cuts = heights.clipped.map(
+    (side) => `${side === 'min' ? 'below' : 'above'} z = ${formatNumber(heights[side])}`,
+  );
+  return { message: `Clipped ${cuts.join(' and ')}` };
 }

@@ -1,5 +1,6 @@
 import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
 
+import { distanceBetween, midpointOf } from '@/services/geometry/polylines';
 import type { Point } from '@/services/geometry/types';
 
 /** Positions and movements are in pixels of the view. */
@@ -25,17 +26,21 @@ export function createPlotGesture(
   firstHandlers: GestureHandlers,
   onMovement: () => void,
 ): PlotGesture {
-  let handlers = firstHandlers;
-  // The midpoint of the fingers. The pinch's own focal point is relative to the page on the web.
-  let fingers = { x: 0, y: 0, numberOfPointers: 0 };
+  // An object, because the worklets compiler gives each gesture callback a copy of any variable.
+  const current = {
+    handlers: firstHandlers,
+    // Their midpoint. The pinch's own focal point is relative to the page on the web.
+    fingers: { x: 0, y: 0, numberOfPointers: 0 },
+    gap: 0,
+  };
 
-  function follow({ x, y, numberOfPointers }: typeof fingers): void {
+  function follow({ x, y, numberOfPointers }: typeof current.fingers): void {
     onMovement();
     // The midpoint jumps when a finger lands or lifts.
-    if (numberOfPointers === fingers.numberOfPointers) {
-      handlers.onDrag({ x: x - fingers.x, y: y - fingers.y }, { x, y });
+    if (numberOfPointers === current.fingers.numberOfPointers) {
+      current.handlers.onDrag({ x: x - current.fingers.x, y: y - current.fingers.y }, { x, y });
     }
-    fingers = { x, y, numberOfPointers };
+    current.fingers = { x, y, numberOfPointers };
   }
 
   const drag = Gesture.Pan()
@@ -43,40 +48,49 @@ export function createPlotGesture(
     .averageTouches(true)
     .minDistance(TAP_SLOP)
     .onBegin(({ x, y, numberOfPointers }) => {
-      fingers = { x, y, numberOfPointers };
-      handlers.onTouch?.({ x, y });
-    })
-    .onTouchesDown(({ allTouches: [first, second] }) => {
-      if (second)
-        fingers = { x: (first.x + second.x) / 2, y: (first.y + second.y) / 2, numberOfPointers: 2 };
+      current.fingers = { x, y, numberOfPointers };
+      current.handlers.onTouch?.({ x, y });
     })
     .onStart(follow)
     .onUpdate(follow)
-    .onFinalize(() => handlers.onRelease());
+    .onFinalize(() => current.handlers.onRelease());
 
+  // Read from the touches, since the pinch's own scale leaves out the movement that started it.
   const pinch = Gesture.Pinch()
     .runOnJS(true)
-    .onChange(({ scaleChange }) => {
-      onMovement();
-      handlers.onZoom(scaleChange, fingers);
+    .onTouchesDown(({ allTouches: [first, second] }) => {
+      if (!second) return;
+      current.fingers = { ...midpointOf(first, second), numberOfPointers: 2 };
+      current.gap = distanceBetween(first, second);
     })
-    .onEnd(() => handlers.onRelease());
+    .onTouchesMove(({ allTouches: [first, second] }) => {
+      const gap = second ? distanceBetween(first, second) : 0;
+      if (gap > 0 && current.gap > 0) {
+        onMovement();
+        current.handlers.onZoom(gap / current.gap, current.fingers);
+      }
+      current.gap = gap;
+    })
+    .onTouchesUp(() => {
+      current.gap = 0;
+    })
+    .onFinalize(() => current.handlers.onRelease());
 
   const tap = Gesture.Tap()
     .runOnJS(true)
     .maxDistance(TAP_SLOP)
-    .onStart(({ x, y }) => handlers.onTap?.({ x, y }));
+    .onStart(({ x, y }) => current.handlers.onTap?.({ x, y }));
 
   const doubleTap = Gesture.Tap()
     .runOnJS(true)
     .numberOfTaps(2)
     .maxDelay(300)
-    .onStart(() => handlers.onDoubleTap?.());
+    .onStart(() => current.handlers.onDoubleTap?.());
 
   return {
     gesture: Gesture.Race(Gesture.Simultaneous(drag, pinch), Gesture.Simultaneous(tap, doubleTap)),
     setHandlers(next) {
-      handlers = next;
+      current.handlers = next;
     },
   };
 }

@@ -64,6 +64,10 @@ export function distanceBetween(a: Point, b: Point): number {
   return Math.hypot(a.x - b.x, a.y - b.y);
 }
 
+export function midpointOf(a: Point, b: Point): Point {
+  return { x: (a.x + b.x) / 2, y: (a.y + b.y) / 2 };
+}
+
 export function nearestOnSegment(from: Point, to: Point, target: Point): Point {
   const dx = to.x - from.x;
   const dy = to.y - from.y;

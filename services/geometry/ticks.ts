@@ -11,7 +11,7 @@ export function tidyStep(roughly: number): number {
 
 /** The multiples of `step` from `min` to `max`, counting one that misses an end by a hair. */
 export function ticksBetween(min: number, max: number, step: number): number[] {
-  const hair = 0.002;
+  const hair = 1e-6;
   const counts = range(Math.ceil(min / step - hair), Math.floor(max / step + hair) + 1);
   return counts.map((count) => roundToStep(count * step, step));
 }

@@ -17,6 +17,7 @@ const EVALUATIONS_PER_SEARCH = 30;
 /** Below this share of its rise, an edge's bend moves the zero by under a fortieth of a cell. */
 const SLIGHT_BEND = 0.2;
 const NEGLIGIBLE_SHARE = 0.01;
+const FADED_SHARE = 0.04;
 
 const NONE: Point[] = [];
 
@@ -37,7 +38,7 @@ function zerosBeforeCut(
 ): number[] {
   if (haveOppositeSigns(value, side.value)) return [zeroBetween(profile, end, value, side.at)];
   const size = Math.max(Math.abs(value), Math.abs(valueBeyond) || 0);
-  const fadesToZero = Math.abs(side.value) <= Math.min(Math.abs(value), NEGLIGIBLE_SHARE * size);
+  const fadesToZero = Math.abs(side.value) <= Math.min(Math.abs(value), FADED_SHARE * size);
   return fadesToZero ? [side.at] : [];
 }
 

@@ -37,7 +37,7 @@ export function readingAt(point: Point, frame: Frame): Reading {
 export function readExplicit(formula: CompiledFormula, near: Point, frame: Frame): Reading | null {
   const pixel = pixelOf(frame);
   for (let fineness = 1; fineness < 1e9; fineness *= 10) {
-    const x = roundToStep(near.x, decimalStep((5 * pixel.x) / fineness));
+    const x = roundToStep(near.x, decimalStep((10 * pixel.x) / fineness));
     const y = formula.vanishesAt(x) && Math.abs(formula(x)) < 1e-9 ? 0 : formula(x);
     if (Math.abs(y - near.y) <= MOST_SLIP * pixel.y) return readingAt({ x, y }, frame);
   }

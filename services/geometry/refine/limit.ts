@@ -34,7 +34,7 @@ export function limitAt(
   }
 
   const ratio = step / stepBefore;
-  if (!(ratio > 0)) return value;
+  if (!(ratio > 0)) return settled ?? profile.valueAt(edge);
   const stepsToCome = ratio < DIVERGING_RATIO ? ratio / (1 - ratio) : Infinity;
   const { low, high } = profile.enclose(from, across);
   return clamp(value + step * stepsToCome, low, high);

@@ -11,7 +11,9 @@ export const EYE_DISTANCE = 7;
 const RADIANS_PER_PIXEL = 0.009;
 const STEEPEST_PITCH = 1.55;
 /** Room for the axes' labels, in pixels. */
-const MARGIN = { side: 22, top: 14, bottom: 26 };
+const MARGIN = { left: 36, right: 8, top: 14, bottom: 26 };
+/** A view larger than a phone's leaves this share of the extra room empty. */
+const SPARE = { beyond: 400, share: 0.16 };
 
 /** How a camera sees a box in a view. */
 export interface Lens {
@@ -52,12 +54,17 @@ function framing(
   const radius = Math.hypot(across, away);
   const top = seen(0, -radius, up, pitch).y;
   const bottom = seen(0, radius, -up, pitch).y;
+  const side = seen(radius, radius / 10, up, pitch).x;
+  const spare = SPARE.share * Math.max(Math.min(width, height) - SPARE.beyond, 0);
   const focalLength = Math.min(
-    (width / 2 - MARGIN.side) / seen(radius, 0, up, pitch).x,
-    Math.max(height - MARGIN.top - MARGIN.bottom, 1) / (bottom - top),
+    (width - MARGIN.left - MARGIN.right - spare) / 2 / side,
+    Math.max(height - MARGIN.top - MARGIN.bottom - spare, 1) / (bottom - top),
   );
   const y = (height + MARGIN.top - MARGIN.bottom - focalLength * (top + bottom)) / 2;
-  return { focalLength, centre: { x: width / 2, y } };
+  return {
+    focalLength,
+    centre: { x: Math.max(width / 2, MARGIN.left + spare / 2 + focalLength * side), y },
+  };
 }
 
 export function lensOf({ yaw, pitch, zoom }: Camera, extent: Triple, size: Size): Lens {

@@ -2,19 +2,21 @@ import { roundToStep } from '../../numbers/round';
 import { cornerAt } from '../lattice';
 import { isGap, MAX_PLOTTED_VALUE } from '../limits';
 import { descend } from '../refine/descend';
+import { ticksOf } from '../space/box';
 import { bulkOf } from '../spread';
 import { tidyStep } from '../ticks';
 import type { Range } from '../types';
 import type { SurfaceSamples } from './sampleSurface';
 
-export interface HeightRange extends Range {
-  /** Some of the surface lies beyond it. */
-  isClipped: boolean;
-}
-
 type Side = keyof Range;
 
-const NO_HEIGHTS: HeightRange = { min: -5, max: 5, isClipped: false };
+export interface HeightRange extends Range {
+  /** The ends beyond which some of the surface lies. */
+  clipped: Side[];
+}
+
+const SIDES: Side[] = ['min', 'max'];
+const NO_HEIGHTS: HeightRange = { min: -5, max: 5, clipped: [] };
 const FLAT_SHARE = 1e-9;
 const POLE_TAIL_SHARE = 0.04;
 /** Growth is clipped once it would flatten the rest of the surface this many times over. */
@@ -87,11 +89,11 @@ function heightsOf(samples: SurfaceSamples): HeightRange | null {
   const isZero = [corners.min, corners.max]
     .map((corner) => cornerAt(samples, corner))
     .every(({ x, y }) => formula.vanishesAt(x, y));
-  if (isZero && span < FLAT_SHARE) return { min: 0, max: 0, isClipped: false };
+  if (isZero && span < FLAT_SHARE) return { min: 0, max: 0, clipped: [] };
 
-  const range = { ...withRims(samples, sampled), isClipped: false };
+  const range: HeightRange = { ...withRims(samples, sampled), clipped: [] };
   if (span <= FLAT_SHARE * Math.abs(sampled.max)) return range;
-  for (const side of ['min', 'max'] as const) {
+  for (const side of SIDES) {
     const beyond = whatLiesBeyond(samples, corners[side], side, span);
     if (beyond === 'summit') continue;
     const bulk = bulkOf(values, beyond === 'pole' ? POLE_TAIL_SHARE : 0.25);
@@ -101,9 +103,16 @@ function heightsOf(samples: SurfaceSamples): HeightRange | null {
     if (!(keptSpan > 0) || (beyond === 'growth' && !isRunaway)) continue;
     const step = tidyStep(keptSpan / 10);
     range[side] = roundToStep(kept[side] + (side === 'max' ? -step : step) / 2, step);
-    range.isClipped = true;
+    range.clipped.push(side);
   }
   return range;
+}
+
+/** Samples just miss a peak of 1, and its axis should still be numbered up to 1. */
+function reachingTicks(min: number, max: number): Range {
+  const slack = (max - min) / 25;
+  const ticks = ticksOf({ min: min - slack, max: max + slack });
+  return { min: Math.min(min, ...ticks), max: Math.max(max, ...ticks) };
 }
 
 /** One z-range that shows the shape of all the surfaces: whole, unless a pole or growth would flatten it. */
@@ -112,7 +121,7 @@ export function heightRangeOf(surfaces: SurfaceSamples[]): HeightRange {
   if (ranges.length === 0) return NO_HEIGHTS;
   const min = Math.min(...ranges.map((range) => range.min));
   const max = Math.max(...ranges.map((range) => range.max));
-  const isClipped = ranges.some((range) => range.isClipped);
+  const clipped = SIDES.filter((side) => ranges.some((range) => range.clipped.includes(side)));
   const isFlat = max - min <= FLAT_SHARE * Math.abs(max);
-  return isFlat ? { min: max - 1, max: max + 1, isClipped } : { min, max, isClipped };
+  return isFlat ? { min: max - 1, max: max + 1, clipped } : { ...reachingTicks(min, max), clipped };
 }

@@ -66,7 +66,7 @@ const CURVES: [string, Arc[]][] = [
 ];
 
 test.each(CURVES)('y = %s is right to 2 px in every window', (text, arcs) => {
-  for (const frame of testFrames(Number(process.env.WINDOWS ?? 7))) {
+  for (const frame of testFrames(7)) {
     expect({ frame, ...inkFaults(draw(text, frame), arcs, frame) }).toEqual({
       frame,
       ...NO_FAULTS,

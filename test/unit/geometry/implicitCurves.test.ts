@@ -82,7 +82,7 @@ const CURVES: [string, Arc[]][] = [
 ];
 
 test.each(CURVES)('0 = %s is right to 2 px in every window', (text, arcs) => {
-  for (const frame of testFrames(Number(process.env.WINDOWS ?? 5))) {
+  for (const frame of testFrames(5)) {
     const { polylines } = traceContour(compiled(text), frame);
     expect({ frame, ...inkFaults(polylines, arcs, frame) }).toEqual({ frame, ...NO_FAULTS });
   }
