@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { FormulaError } from '@/services/formula/parse';
+import { useIsTyping } from '@/stores/hooks';
 
 import { Button } from '../ui/Button';
 import { Row } from '../ui/Row';
@@ -15,6 +16,8 @@ export interface FieldMessageProps {
   typed?: string;
   /** One tap that puts it right. */
   offer?: { label: string; run(): void } | null;
+  /** Where room is short, the empty line is kept only while the keyboard is up. */
+  isCompact?: boolean;
 }
 
 const CONTEXT_CHARACTERS = 6;
@@ -37,9 +40,16 @@ function Excerpt({ typed, position }: { typed: string; position: number }): Reac
 }
 
 /** The line under a field or a row of fields. It keeps its height when empty, so nothing jumps. */
-export function FieldMessage({ error, typed = '', offer }: FieldMessageProps): ReactNode {
+export function FieldMessage({
+  error,
+  typed = '',
+  offer,
+  isCompact,
+}: FieldMessageProps): ReactNode {
   const { message, position } = typeof error === 'string' ? { message: error } : { ...error };
+  const isTyping = useIsTyping();
   useAnnouncement(message);
+  if (isCompact && !isTyping && !error && !offer) return null;
   return (
     <Row style={styles.line}>
       <View role="alert" style={styles.message}>

@@ -56,7 +56,8 @@ export function FormulaInput(props: FormulaInputProps): ReactNode {
       style={[
         styles.box,
         prefix ? styles.wideBox : styles.numberBox,
-        isEditing && { borderColor: color, borderBottomColor: hasError ? colors.red : color },
+        isEditing && { borderColor: hasError ? colors.red : color },
+        isEditing && kind === 'complex' && styles.widened,
         hasError && styles.underlined,
       ]}
     >
@@ -129,6 +130,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.xs,
     borderRadius: radius.md,
   },
+  // The field being edited takes most of a shared row.
+  widened: { minWidth: '64%' },
   underlined: { borderBottomWidth: 3, borderBottomColor: colors.red, paddingTop: 2 },
   text: { flex: 1, alignSelf: 'stretch' },
   // The box's border shows focus.

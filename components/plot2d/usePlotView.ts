@@ -28,10 +28,10 @@ export function usePlotView(
   const [size, onLayout] = useSize();
   const viewport = useGestureValue(committed, onViewportChange);
   const detail = useDetail();
-  const { value } = viewport;
+  const { xMin, xMax, yMin, yMax, equalScales } = viewport.value;
   const frame = useMemo(
-    () => size && { bounds: windowOf(value, size), size, detail },
-    [value, size, detail],
+    () => size && { bounds: windowOf({ xMin, xMax, yMin, yMax, equalScales }, size), size, detail },
+    [xMin, xMax, yMin, yMax, equalScales, size, detail],
   );
-  return { frame, isMoving: value !== committed, viewport, onLayout };
+  return { frame, isMoving: viewport.value !== committed, viewport, onLayout };
 }

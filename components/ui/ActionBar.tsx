@@ -1,21 +1,18 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useIsTyping } from '@/stores/hooks';
-
 import { Card } from './Card';
 import { Icon } from './Icon';
 import type { IconButtonProps } from './IconButton';
 import { Text } from './Text';
 import { radius, space } from './theme';
 import { Touchable } from './Touchable';
-import { useLayout } from './useLayout';
+import { useIsCramped } from './useIsCramped';
 
 /** A plot's ActionButtons. On a phone they give their room to the keyboard. */
 export function ActionBar({ children }: { children: ReactNode }): ReactNode {
-  const { isLarge } = useLayout();
-  const isTyping = useIsTyping();
-  return <Card style={[styles.bar, isTyping && !isLarge && styles.hidden]}>{children}</Card>;
+  const isCramped = useIsCramped();
+  return <Card style={[styles.bar, isCramped && styles.hidden]}>{children}</Card>;
 }
 
 export function ActionButton({ icon, label, color, onPress }: IconButtonProps): ReactNode {

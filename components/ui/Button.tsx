@@ -13,6 +13,8 @@ interface Props {
   disabled?: boolean;
   /** Shares a row's width with its neighbours. */
   stretches?: boolean;
+  /** Takes little room of its own, and a share of what is left in its row. */
+  isSnug?: boolean;
   onPress(): void;
 }
 
@@ -22,6 +24,7 @@ export function Button({
   icon,
   disabled,
   stretches,
+  isSnug,
   onPress,
 }: Props): ReactNode {
   const isPlain = variant === 'plain';
@@ -31,12 +34,12 @@ export function Button({
       aria-label={label}
       disabled={disabled}
       onPress={() => onPress()}
-      style={[styles.button, styles[variant], stretches && styles.stretched]}
+      style={[styles.button, styles[variant], stretches && styles.stretched, isSnug && styles.snug]}
     >
-      {icon && <Icon name={icon} color={color} size={18} />}
       <Text variant={isPlain ? 'label' : 'strong'} color={color} numberOfLines={1}>
         {label}
       </Text>
+      {icon && <Icon name={icon} color={color} size={18} />}
     </Touchable>
   );
 }
@@ -55,5 +58,6 @@ const styles = StyleSheet.create({
   plain: { backgroundColor: colors.raised, borderColor: colors.line },
   primary: { backgroundColor: colors.cyan, borderColor: colors.cyan },
   danger: { backgroundColor: colors.red, borderColor: colors.red },
+  snug: { flexGrow: 1, gap: 0, paddingHorizontal: space.sm },
   stretched: { flex: 1 },
 });

@@ -1,4 +1,4 @@
-import { Complex } from 'complex.js';
+import type { Complex } from 'complex.js';
 
 import {
   betweenPoles,
@@ -28,7 +28,7 @@ export interface FunctionDefinition {
   inverse?: string;
   /** Absent for a function that only complex fields offer. */
   real?: RealOperation;
-  /** The principal value. Absent for a function that takes real numbers only. */
+  /** The principal value, rounded. Absent where services/complex has a rule for every value. */
   complex?: (z: Complex) => Complex;
 }
 
@@ -75,14 +75,13 @@ const definitions = {
   },
   exp: {
     real: { ...real(Math.exp, monotonic), saturates: (result) => result === 0 },
-    complex: (z) => z.exp(),
   },
-  ln: { real: real(Math.log, monotonic, 0), complex: (z) => z.log() },
-  log: { real: real(Math.log10, monotonic, 0), complex: (z) => z.log().div(Math.LN10) },
-  log2: { real: real(Math.log2, monotonic, 0), complex: (z) => z.log().div(Math.LN2) },
-  sqrt: { aliases: ['√'], real: real(Math.sqrt, monotonic, 0), complex: (z) => z.sqrt() },
-  cbrt: { aliases: ['∛'], real: real(Math.cbrt, monotonic), complex: (z) => z.pow(1 / 3) },
-  abs: { real: real(Math.abs, turningAtZero), complex: (z) => new Complex(z.abs()) },
+  ln: { real: real(Math.log, monotonic, 0) },
+  log: { real: real(Math.log10, monotonic, 0) },
+  log2: { real: real(Math.log2, monotonic, 0) },
+  sqrt: { aliases: ['√'], real: real(Math.sqrt, monotonic, 0) },
+  cbrt: { aliases: ['∛'], real: real(Math.cbrt, monotonic) },
+  abs: { real: real(Math.abs, turningAtZero) },
   sign: { aliases: ['sgn'], real: real(Math.sign, stepped) },
   floor: { real: real(Math.floor, stepped) },
   ceil: { aliases: ['ceiling'], real: real(Math.ceil, stepped) },
@@ -90,11 +89,11 @@ const definitions = {
   min: { takes: 'twoOrMore', real: real(Math.min, risingInBoth) },
   max: { takes: 'twoOrMore', real: real(Math.max, risingInBoth) },
   mod: { takes: 'two', real: { value: flooredRemainder, range: remainderRange } },
-  cis: { complex: (z) => z.mul(Complex.I).exp() },
-  conj: { complex: (z) => z.conjugate() },
-  re: { complex: (z) => new Complex(z.re) },
-  im: { complex: (z) => new Complex(z.im) },
-  arg: { complex: (z) => new Complex(z.arg()) },
+  cis: {},
+  conj: {},
+  re: {},
+  im: {},
+  arg: {},
 } satisfies Record<string, FunctionDefinition>;
 
 export type FunctionName = keyof typeof definitions;

@@ -13,8 +13,15 @@ type Node =
   | { type: 'binary'; operator: BinaryOperator; left: Tree; right: Tree }
   | { type: 'call'; name: FunctionName; args: Tree[] };
 
-/** A parsed formula. `bracketed` records the writer's own brackets, for typesetting alone. */
-export type Tree = Node & { bracketed?: boolean };
+/** A formula. Its marks say how to write it, and never change its value. */
+export type Tree = Node & {
+  /** The writer's own brackets are around it. */
+  bracketed?: boolean;
+  /** It is a product whose sign is always written. */
+  isDotted?: boolean;
+  /** It stands for a value that it only approximates. */
+  isRounded?: boolean;
+};
 
 export type TreeOf<Type extends Tree['type']> = Extract<Tree, { type: Type }>;
 
@@ -39,4 +46,8 @@ export function someNode(tree: Tree, matches: (node: Tree) => boolean): boolean 
 
 export function mentions(tree: Tree, name: SymbolName): boolean {
   return someNode(tree, (node) => node.type === 'symbol' && node.name === name);
+}
+
+export function hasRounding(tree: Tree): boolean {
+  return someNode(tree, ({ isRounded = false }) => isRounded);
 }

@@ -2,6 +2,8 @@ import { clamp } from '../numbers/clamp';
 import type { Bounds, Frame, Point, Polyline } from './types';
 import { contains, toPixels, toPlane } from './viewport';
 
+const ARC_STEP = Math.PI / 60;
+
 /** Adds a segment, extending the last polyline if that is where it starts. */
 export function addSegment(
   polylines: Polyline[],
@@ -19,6 +21,19 @@ export function pointsOf(polyline: Polyline): Point[] {
   const points: Point[] = [];
   for (let i = 0; i < polyline.length; i += 2) points.push({ x: polyline[i], y: polyline[i + 1] });
   return points;
+}
+
+export function polylineOf(points: Point[]): Polyline {
+  return points.flatMap(({ x, y }) => [x, y]);
+}
+
+/** Points of a circle, anticlockwise from its right through `angle`. */
+export function arcPoints(centre: Point, radius: number, angle = 2 * Math.PI): Point[] {
+  const steps = Math.ceil(Math.abs(angle) / ARC_STEP) || 1;
+  return Array.from({ length: steps + 1 }, (_, step) => ({
+    x: centre.x + radius * Math.cos((angle * step) / steps),
+    y: centre.y + radius * Math.sin((angle * step) / steps),
+  }));
 }
 
 /** The shares of a move at which it enters and leaves the band from `min` to `max`. */

@@ -1,4 +1,5 @@
 const SUPERSCRIPTS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
+const SUBSCRIPTS = '₀₁₂₃₄₅₆₇₈₉';
 
 export function withTrueMinus(text: string): string {
   return text.replace(/-/g, '−');
@@ -8,6 +9,10 @@ export function superscript(integer: number): string {
   return String(integer)
     .replace('-', '⁻')
     .replace(/\d/g, (digit) => SUPERSCRIPTS[Number(digit)]);
+}
+
+export function subscript(whole: number): string {
+  return String(whole).replace(/\d/g, (digit) => SUBSCRIPTS[Number(digit)]);
 }
 
 /**

@@ -60,12 +60,13 @@ function layoutCall({ name, args }: TreeOf<'call'>, style: FractionStyle): MathB
   return row(name, bracketed(list));
 }
 
-function productSign({ left, right }: TreeOf<'binary'>): MathBox | string {
+function productSign({ left, right, isDotted }: TreeOf<'binary'>): MathBox | string {
   const next = leadingPart(right);
   const isPowerOfTen =
     next?.type === 'number' && next.digits === '10' && bindingOf(right) === BINDING.power;
   if (isPowerOfTen) return '×';
-  if (next?.type === 'number' || isQuotient(right)) return row(THIN_SPACE, '·', THIN_SPACE);
+  if (isDotted || next?.type === 'number' || isQuotient(right))
+    return row(THIN_SPACE, '·', THIN_SPACE);
   return (next && isNamedCall(next)) || isNamedCall(left) ? THIN_SPACE : '';
 }
 

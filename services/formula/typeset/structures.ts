@@ -2,6 +2,7 @@ import {
   gap,
   italic,
   LINE_ASCENT,
+  LINE_DESCENT,
   type MathBox,
   overlay,
   placed,
@@ -59,6 +60,11 @@ export function radical(content: MathBox, index?: string): MathBox {
     shape(outline, width + 0.07, -top + 0.02, bottom),
     placed(content, 0.62),
   );
+}
+
+export function centredOnAxis(box: MathBox): MathBox {
+  const reach = Math.max(box.ascent - AXIS, Math.max(box.descent, LINE_DESCENT) + AXIS);
+  return { ...box, ascent: reach + AXIS, descent: reach - AXIS };
 }
 
 function isTall(box: MathBox): boolean {

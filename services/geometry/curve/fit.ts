@@ -46,11 +46,13 @@ function featuresOf(formula: CompiledFormula): Point[] {
 
 /** A viewport that shows what y = formula(x) does. Null if it is nowhere to be found. */
 export function fitExplicit(formula: CompiledFormula): Viewport | null {
-  const [first, ...others] = featuresOf(formula).slice(0, MOST_FEATURES);
+  const nearest = featuresOf(formula).slice(0, MOST_FEATURES);
+  // The y-intercept is the one to lose, if they cannot all be shown.
+  const first = nearest.find(({ x }) => x !== 0) ?? nearest[0];
   if (!first) return null;
   const isInReach = ({ x, y }: Point): boolean =>
     Math.max(Math.abs(x - first.x), Math.abs(y - first.y)) < MAX_SPAN / ROOM;
-  const features = boundsAround([first, ...others.filter(isInReach)]);
+  const features = boundsAround(nearest.filter(isInReach));
   const { xMin, xMax } = withRoom(features);
 
   // Where the features are apart, the curve between them sets the height, and not its steep ends.

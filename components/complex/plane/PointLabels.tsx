@@ -1,0 +1,112 @@
+import { groups, range } from 'd3-array';
+import type { ReactNode } from 'react';
+
+import { type ComplexValue, pointOf } from '@/services/complex/value';
+import { relationOf, type Style, writeBrief } from '@/services/complex/writing/writeValue';
+import type { MathBox } from '@/services/formula/typeset/box';
+import { layoutPhrase } from '@/services/formula/typeset/phrase';
+import { type Obstacle, placeLabels } from '@/services/geometry/labels';
+import type { Frame, Point } from '@/services/geometry/types';
+import { toPixels } from '@/services/geometry/viewport';
+
+import { colors, TOUCH_TARGET } from '../../ui/theme';
+import { useLayout } from '../../ui/useLayout';
+import { visibleEnd } from './Arrow';
+import { HANDLE_RADIUS, ORIGIN } from './ComplexPlane';
+import { PlaneLabel, sizeOfLabel } from './PlaneLabel';
+
+export interface Named {
+  name: string;
+  color: string;
+  value: ComplexValue;
+  /** Where its label belongs, if not at the value itself. */
+  at?: Point;
+  /** The side for its label as an angle on the screen, if not away from the origin. */
+  direction?: number;
+}
+
+interface Props {
+  frame: Frame;
+  numbers: Named[];
+  style: Style;
+  /** Points along the lines that labels should keep off. The default is each number's arrow. */
+  ink?: Point[];
+}
+
+const FONT_SIZE = 16;
+const WIDEST_SHARE = 0.52;
+
+/** The name with its exact value if that fits, else with a rounded one, else alone. */
+function fittingBox(name: string, value: ComplexValue, style: Style, widest: number): MathBox {
+  for (const attempt of [style, { ...style, longest: 0, figures: 3 }]) {
+    const written = writeBrief(value, attempt);
+    const box = layoutPhrase([name, relationOf(written), written]);
+    if (box.width <= widest) return box;
+  }
+  return layoutPhrase([name]);
+}
+
+/** The numbers along both axes, and the reset button. */
+function furnitureOf(frame: Frame): Obstacle[] {
+  const { width, height } = frame.size;
+  const origin = toPixels(frame, ORIGIN);
+  return [
+    { x: width / 2, y: origin.y + 10, width, height: 24, weight: 0.3 },
+    { x: origin.x - 12, y: height / 2, width: 28, height, weight: 0.5 },
+    { x: width - 30, y: 26, width: TOUCH_TARGET, height: TOUCH_TARGET, weight: 20 },
+  ];
+}
+
+function alongArrow({ value }: Named): Point[] {
+  const { x, y } = pointOf(value);
+  return range(0, 1, 1 / 14).map((share) => ({ x: share * x, y: share * y }));
+}
+
+/** A label for each number. Equal numbers share one. */
+export function PointLabels({
+  frame,
+  numbers,
+  style,
+  ink = numbers.flatMap(alongArrow),
+}: Props): ReactNode {
+  const { inkScale } = useLayout();
+  const fontSize = FONT_SIZE * inkScale;
+  const gap = (HANDLE_RADIUS + 3) * inkScale;
+  const placeOf = ({ at, value }: Named): Point => at ?? pointOf(value);
+  const placeKey = (named: Named): string =>
+    Object.values(placeOf(named))
+      .map((part) => part.toPrecision(14))
+      .join();
+
+  const labels = groups(numbers, (named) => (named.at ? named.name : placeKey(named))).map(
+    ([, equals]) => {
+      const [first] = equals;
+      const name = equals.map((each) => each.name).join(' = ');
+      const box = fittingBox(
+        name,
+        first.value,
+        style,
+        (WIDEST_SHARE * frame.size.width) / fontSize,
+      );
+      const anchor = visibleEnd(frame, placeOf(first));
+      const color = equals.length > 1 ? colors.text : first.color;
+      return {
+        name,
+        box,
+        color,
+        anchor,
+        direction: first.direction ?? anchor.direction,
+        size: sizeOfLabel(box, fontSize),
+      };
+    },
+  );
+  const obstacles = [
+    ...furnitureOf(frame),
+    ...ink.map((point) => ({ ...toPixels(frame, point), width: 12, height: 12, weight: 4 })),
+    ...labels.map(({ anchor }) => ({ ...anchor, width: 1.4 * gap, height: 1.4 * gap, weight: 10 })),
+  ];
+  const patches = placeLabels(labels, obstacles, frame.size, gap);
+  return labels.map(({ name, box, color }, index) => (
+    <PlaneLabel key={name} box={box} color={color} fontSize={fontSize} patch={patches[index]} />
+  ));
+}

@@ -1,0 +1,77 @@
+import { type ReactNode, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDebounce } from 'use-debounce';
+
+import { rootName, rootsOfUnity } from '@/services/complex/modes/rootsOfUnity';
+import { MAX_ROOTS } from '@/services/expression/complex';
+import { useExpression } from '@/stores/hooks';
+
+import { Row } from '../../ui/Row';
+import { Screen } from '../../ui/Screen';
+import { MOTION_MS } from '../../ui/theme';
+import { useIsCramped } from '../../ui/useIsCramped';
+import { ModeHeader } from '../ModeHeader';
+import { AngleButton } from '../values/AngleButton';
+import { useStyle } from '../values/useStyle';
+import { ValuesCard } from '../values/ValuesCard';
+import { WholeNumberField } from '../WholeNumberField';
+import { RootList } from './RootList';
+import { RootsPlot } from './RootsPlot';
+
+export function RootsScreen(): ReactNode {
+  const [expression, edit] = useExpression('roots');
+  const { n, typed } = expression.params;
+  const style = useStyle();
+  const isCramped = useIsCramped();
+  const roots = useMemo(() => rootsOfUnity(n), [n]);
+  // Typesetting every root would hold up a moving slider.
+  const [listed] = useDebounce(roots, MOTION_MS);
+  const [tapped, setTapped] = useState(0);
+  const chosen = tapped < n ? tapped : 0;
+
+  return (
+    <Screen
+      header={<ModeHeader expression={expression} isComplete />}
+      plot={<RootsPlot roots={roots} chosen={chosen} style={style} onChoose={setTapped} />}
+      below={
+        <>
+          <Row style={styles.settings}>
+            <View style={styles.slider}>
+              <WholeNumberField
+                name="n"
+                min={1}
+                max={MAX_ROOTS}
+                value={n}
+                typed={typed.n}
+                onChange={(text, value) => edit({ params: { n: value, typed: { n: text } } })}
+              />
+            </View>
+            <View>
+              <AngleButton />
+            </View>
+          </Row>
+          <ValuesCard
+            operands={[]}
+            resultName={rootName(chosen)}
+            outcome={{ value: roots[chosen], fault: null }}
+            style={style}
+          />
+          {!isCramped && (
+            <RootList
+              roots={listed}
+              isStale={listed !== roots}
+              chosen={chosen}
+              style={style}
+              onChoose={setTapped}
+            />
+          )}
+        </>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  settings: { alignItems: 'flex-start' },
+  slider: { flex: 1 },
+});

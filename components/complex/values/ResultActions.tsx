@@ -1,0 +1,47 @@
+import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { WorkingSection } from '@/services/complex/writing/working';
+
+import { Button } from '../../ui/Button';
+import { Sheet } from '../../ui/Sheet';
+import { useIsCramped } from '../../ui/useIsCramped';
+import { useLayout } from '../../ui/useLayout';
+import { Row } from '../../ui/Row';
+import { AngleButton } from './AngleButton';
+import { Working } from './Working';
+
+interface Props {
+  /** Null while there is no result. It is called only when the working is in view. */
+  working: (() => WorkingSection[]) | null;
+  /** More buttons. */
+  children?: ReactNode;
+}
+
+/** The buttons under a result, and its working: below them on a wide screen, in a sheet otherwise. */
+export function ResultActions({ working, children }: Props): ReactNode {
+  const { isWide } = useLayout();
+  const [isOpen, setIsOpen] = useState(false);
+  if (useIsCramped()) return null;
+  return (
+    <>
+      <Row wraps style={styles.buttons}>
+        {!isWide && (
+          <Button label="Working" isSnug disabled={!working} onPress={() => setIsOpen(true)} />
+        )}
+        {children}
+        <AngleButton />
+      </Row>
+      {working && isWide && <Working sections={working()} />}
+      {working && !isWide && isOpen && (
+        <Sheet title="Working" onClose={() => setIsOpen(false)}>
+          <Working sections={working()} />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { gap: 6 },
+});
