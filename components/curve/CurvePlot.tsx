@@ -48,6 +48,7 @@ export const CurvePlot = memo(function CurvePlot(props: Props): ReactNode {
       <Plot2D
         view={view}
         description={description}
+        ink={traced?.polylines}
         onTap={onTap}
         labels={
           frame && reading && <Ring at={toPixels(frame, reading.point)} color={colors.lime} />

@@ -3,14 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { Svg } from 'react-native-svg';
 
 import { coordinateLabel } from '@/services/geometry/ticks';
-import type { Frame, Point } from '@/services/geometry/types';
+import type { Frame, Point, Polyline } from '@/services/geometry/types';
 import { panned, pixelOf, toPlane, type ViewLimits, zoomed } from '@/services/geometry/viewport';
 
 import { GestureSurface } from '../ui/GestureSurface';
 import type { GestureHandlers } from '../ui/plotGesture';
 import { type Axes, XY_AXES } from './axes';
-import { Grid } from './Grid';
-import { TickLabels } from './TickLabels';
+import { NumberedAxes } from './NumberedAxes';
 import type { PlotView } from './usePlotView';
 
 /** Something on the plot that a finger has taken hold of. */
@@ -25,10 +24,11 @@ interface Props {
   /** What is drawn, for screen readers. The window is added to it. */
   description: string;
   axes?: Axes;
+  /** The lines that the axes' numbers should keep off. */
+  ink?: Polyline[];
   limits?: ViewLimits;
   /** Gets a place in the plane, as does `onGrab`. */
   onTap?(at: Point, frame: Frame): void;
-  onDoubleTap?(): void;
   /** If it returns a grab, the drag moves that and the view holds still. */
   onGrab?(at: Point, frame: Frame): Grab | null;
   /** SVG marks, drawn over the grid and under its numbers. */
@@ -36,6 +36,8 @@ interface Props {
   /** SVG marks drawn over everything. */
   labels?: ReactNode;
 }
+
+const NO_INK: Polyline[] = [];
 
 function describeWindow(frame: Frame, { across, up }: Axes): string {
   const { xMin, xMax, yMin, yMax } = frame.bounds;
@@ -70,7 +72,6 @@ export function Plot2D(props: Props): ReactNode {
       viewport.commit();
     },
     onTap: (at) => frame && onTap?.(toPlane(frame, at), frame),
-    onDoubleTap: props.onDoubleTap,
   };
 
   return (
@@ -83,9 +84,9 @@ export function Plot2D(props: Props): ReactNode {
       {frame && (
         <View aria-hidden style={styles.drawing}>
           <Svg {...frame.size}>
-            <Grid frame={frame} />
-            {props.children}
-            <TickLabels frame={frame} axes={axes} />
+            <NumberedAxes frame={frame} axes={axes} ink={props.ink ?? NO_INK}>
+              {props.children}
+            </NumberedAxes>
             {props.labels}
           </Svg>
         </View>

@@ -58,6 +58,6 @@ const styles = StyleSheet.create({
   plain: { backgroundColor: colors.raised, borderColor: colors.line },
   primary: { backgroundColor: colors.cyan, borderColor: colors.cyan },
   danger: { backgroundColor: colors.red, borderColor: colors.red },
-  snug: { flexGrow: 1, gap: 0, paddingHorizontal: space.sm },
+  snug: { flexGrow: 1, maxWidth: 180, gap: 0, paddingHorizontal: space.sm },
   stretched: { flex: 1 },
 });

@@ -1,6 +1,6 @@
 import { clamp } from '../numbers/clamp';
 import type { Bounds, Frame, Point, Polyline } from './types';
-import { contains, toPixels, toPlane } from './viewport';
+import { toPixels, toPlane } from './viewport';
 
 const ARC_STEP = Math.PI / 60;
 
@@ -55,24 +55,32 @@ function addPartInside(parts: Polyline[], from: Point, to: Point, bounds: Bounds
   addSegment(parts, at(enters, 'x'), at(enters, 'y'), at(leaves, 'x'), at(leaves, 'y'));
 }
 
-function clipPolyline(line: Polyline, bounds: Bounds): Polyline[] {
-  let from = { x: line[0], y: line[1] };
-  let wasInside = contains(bounds, from);
-  if (line.length === 2) return wasInside ? [line] : [];
-  const parts: Polyline[] = [];
-  for (let i = 2; i < line.length; i += 2) {
-    const to = { x: line[i], y: line[i + 1] };
-    const isInside = contains(bounds, to);
-    if (wasInside && isInside) addSegment(parts, from.x, from.y, to.x, to.y);
-    else addPartInside(parts, from, to, bounds);
-    from = to;
-    wasInside = isInside;
-  }
-  return parts;
+/** A bit for each side of the rectangle that a point lies beyond. */
+function sidesBeyond({ xMin, xMax, yMin, yMax }: Bounds, x: number, y: number): number {
+  return (x < xMin ? 1 : 0) | (x > xMax ? 2 : 0) | (y < yMin ? 4 : 0) | (y > yMax ? 8 : 0);
 }
 
 export function clipPolylines(polylines: Polyline[], bounds: Bounds): Polyline[] {
-  return polylines.flatMap((line) => clipPolyline(line, bounds));
+  const parts: Polyline[] = [];
+  for (const line of polylines) {
+    let before = sidesBeyond(bounds, line[0], line[1]);
+    if (line.length === 2 && before === 0) parts.push([line[0], line[1]]);
+    for (let i = 2; i < line.length; i += 2) {
+      const after = sidesBeyond(bounds, line[i], line[i + 1]);
+      if ((before | after) === 0) {
+        addSegment(parts, line[i - 2], line[i - 1], line[i], line[i + 1]);
+      } else if ((before & after) === 0) {
+        addPartInside(
+          parts,
+          { x: line[i - 2], y: line[i - 1] },
+          { x: line[i], y: line[i + 1] },
+          bounds,
+        );
+      }
+      before = after;
+    }
+  }
+  return parts;
 }
 
 export function distanceBetween(a: Point, b: Point): number {

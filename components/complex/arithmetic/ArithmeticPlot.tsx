@@ -18,11 +18,15 @@ interface Props {
 }
 
 export function ArithmeticPlot({ vectors, handles, calculation, style }: Props): ReactNode {
-  const view = usePlaneView([ORIGIN, ...vectors.map(({ point }) => point)]);
+  const tips = vectors.map(({ point }) => point);
+  const arrows = tips.map((tip) => [ORIGIN, tip]);
+  const betweenTips = tips.map((tip, index) => [tip, tips[(index + 1) % tips.length]]);
+  const view = usePlaneView([ORIGIN, ...tips]);
   return (
     <ComplexPlane
       view={view}
       description={describeVectors(vectors, style)}
+      lines={arrows}
       handles={handles}
       marks={(frame) => (
         <>
@@ -32,7 +36,14 @@ export function ArithmeticPlot({ vectors, handles, calculation, style }: Props):
           ))}
         </>
       )}
-      labels={(frame) => <PointLabels frame={frame} numbers={vectors} style={style} />}
+      labels={(frame) => (
+        <PointLabels
+          frame={frame}
+          numbers={vectors}
+          lines={[...arrows, ...betweenTips]}
+          style={style}
+        />
+      )}
     />
   );
 }

@@ -48,6 +48,7 @@ export function LocusPlot({ circle, description, style, onCentreChange }: Props)
     x: centre.x + radius * Math.cos(RADIUS_ANGLE),
     y: centre.y + radius * Math.sin(RADIUS_ANGLE),
   };
+  const lines = [outline, [centre, rim]];
   const distance = distanceBetween(centre, ORIGIN);
   const isPointlike = radius <= 1e-6 * distance;
   const view = usePlaneView(
@@ -90,17 +91,12 @@ export function LocusPlot({ circle, description, style, onCentreChange }: Props)
       at: middle,
       direction: -Math.PI / 2 - RADIUS_ANGLE,
     };
-    const ink = [
-      ...outline.filter((_, index) => index % 3 === 0),
-      midpointOf(centre, middle),
-      midpointOf(middle, rim),
-    ];
     return (
       <PointLabels
         frame={frame}
         numbers={r && radius > 0 ? [r, alpha] : [alpha]}
         style={style}
-        ink={ink}
+        lines={lines}
       />
     );
   }
@@ -110,6 +106,7 @@ export function LocusPlot({ circle, description, style, onCentreChange }: Props)
     <ComplexPlane
       view={view}
       description={description}
+      lines={lines}
       handles={handles}
       marks={marks}
       labels={labels}

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Circle } from 'react-native-svg';
 
-import { distanceBetween } from '@/services/geometry/polylines';
+import { distanceBetween, polylineOf } from '@/services/geometry/polylines';
 import { tickLabel } from '@/services/geometry/ticks';
 import type { Frame, Point } from '@/services/geometry/types';
 import { contains, pixelOf, toPixels } from '@/services/geometry/viewport';
@@ -27,6 +27,8 @@ export interface Handle {
 interface Props {
   view: PlaneView;
   description: string;
+  /** The main lines, which the axes' numbers keep off. */
+  lines: Point[][];
   handles?: Handle[];
   onTap?(at: Point, frame: Frame): void;
   marks(frame: Frame): ReactNode;
@@ -47,6 +49,7 @@ const AXES: Axes = {
 export function ComplexPlane({
   view,
   description,
+  lines,
   handles = [],
   onTap,
   marks,
@@ -97,6 +100,7 @@ export function ComplexPlane({
         view={view}
         description={description}
         axes={AXES}
+        ink={lines.map(polylineOf)}
         limits={view.limits}
         onGrab={grab}
         onTap={onTap}

@@ -29,11 +29,12 @@ interface Props {
   frame: Frame;
   numbers: Named[];
   style: Style;
-  /** Points along the lines that labels should keep off. The default is each number's arrow. */
-  ink?: Point[];
+  /** The lines that labels should keep off. */
+  lines: Point[][];
 }
 
 const FONT_SIZE = 16;
+const SPOTS_PER_LINE = 14;
 const WIDEST_SHARE = 0.52;
 
 /** The name with its exact value if that fits, else with a rounded one, else alone. */
@@ -46,29 +47,30 @@ function fittingBox(name: string, value: ComplexValue, style: Style, widest: num
   return layoutPhrase([name]);
 }
 
-/** The numbers along both axes, and the reset button. */
+/** The numbers and names of both axes, and the reset button. */
 function furnitureOf(frame: Frame): Obstacle[] {
   const { width, height } = frame.size;
   const origin = toPixels(frame, ORIGIN);
   return [
     { x: width / 2, y: origin.y + 10, width, height: 24, weight: 0.3 },
     { x: origin.x - 12, y: height / 2, width: 28, height, weight: 0.5 },
+    { x: width - 16, y: origin.y - 12, width: 24, height: 18, weight: 10 },
+    { x: origin.x + 16, y: 14, width: 24, height: 18, weight: 10 },
     { x: width - 30, y: 26, width: TOUCH_TARGET, height: TOUCH_TARGET, weight: 20 },
   ];
 }
 
-function alongArrow({ value }: Named): Point[] {
-  const { x, y } = pointOf(value);
-  return range(0, 1, 1 / 14).map((share) => ({ x: share * x, y: share * y }));
+function spotsAlong(line: Point[]): Point[] {
+  return range(SPOTS_PER_LINE).map((spot) => {
+    const place = (spot / SPOTS_PER_LINE) * (line.length - 1);
+    const from = line[Math.floor(place)];
+    const to = line[Math.ceil(place)];
+    return { x: from.x + (to.x - from.x) * (place % 1), y: from.y + (to.y - from.y) * (place % 1) };
+  });
 }
 
 /** A label for each number. Equal numbers share one. */
-export function PointLabels({
-  frame,
-  numbers,
-  style,
-  ink = numbers.flatMap(alongArrow),
-}: Props): ReactNode {
+export function PointLabels({ frame, numbers, style, lines }: Props): ReactNode {
   const { inkScale } = useLayout();
   const fontSize = FONT_SIZE * inkScale;
   const gap = (HANDLE_RADIUS + 3) * inkScale;
@@ -102,7 +104,9 @@ export function PointLabels({
   );
   const obstacles = [
     ...furnitureOf(frame),
-    ...ink.map((point) => ({ ...toPixels(frame, point), width: 12, height: 12, weight: 4 })),
+    ...lines
+      .flatMap(spotsAlong)
+      .map((point) => ({ ...toPixels(frame, point), width: 12, height: 12, weight: 4 })),
     ...labels.map(({ anchor }) => ({ ...anchor, width: 1.4 * gap, height: 1.4 * gap, weight: 10 })),
   ];
   const patches = placeLabels(labels, obstacles, frame.size, gap);

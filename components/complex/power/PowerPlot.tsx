@@ -32,11 +32,15 @@ export function PowerPlot({ z, k, vectors, handles, style }: Props): ReactNode {
     .filter((_, index) => index % POINTS_PER_POWER === 0)
     .slice(0, -1)
     .map(({ x, y }) => [x, y]);
+  const lines = [spiral, ...vectors.map(({ point }) => [ORIGIN, point])].filter(
+    ({ length }) => length > 0,
+  );
   const view = usePlaneView([...UNIT_CIRCLE, ...spiral, ...vectors.map(({ point }) => point)]);
   return (
     <ComplexPlane
       view={view}
       description={describeVectors(vectors, style)}
+      lines={lines}
       handles={handles}
       marks={(frame) => (
         <>
@@ -52,7 +56,9 @@ export function PowerPlot({ z, k, vectors, handles, style }: Props): ReactNode {
           ))}
         </>
       )}
-      labels={(frame) => <PointLabels frame={frame} numbers={vectors} style={style} />}
+      labels={(frame) => (
+        <PointLabels frame={frame} numbers={vectors} lines={lines} style={style} />
+      )}
     />
   );
 }

@@ -45,6 +45,7 @@ export function RootsPlot({ roots, chosen, style, onChoose }: Props): ReactNode 
     <ComplexPlane
       view={view}
       description={`Roots of unity for n = ${roots.length}, evenly spaced on the unit circle from 1 + 0i`}
+      lines={[UNIT_CIRCLE]}
       onTap={onTap}
       marks={(frame) => (
         <>

@@ -49,11 +49,12 @@ function tryScheme(
     const point = pointOf(roots[k]);
     if (!contains(frame.bounds, point)) continue;
     const box = boxOf(k);
-    // On the real axis a label leans upwards, clear of the numbers below it.
+    // On the real axis a label leans upwards, clear of its numbers and name.
     const leans = point.y === 0 && roots.length <= MOST_LABELLED_BY_VALUE;
-    const direction = leans ? Math.atan2(-0.9, point.x) : -roots[k].angle.value;
+    const direction = leans ? Math.atan2(-1, point.x) : -roots[k].angle.value;
     const wish = { anchor: toPixels(frame, point), size: sizeOfLabel(box, fontSize), direction };
     const wanted = beside(wish, GAP);
+    if (leans) wanted.y -= fontSize;
     const patch = keptInside(wanted, frame.size);
     if (
       distanceBetween(patch, wanted) > GAP ||

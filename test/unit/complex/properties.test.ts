@@ -10,7 +10,6 @@ import type { WorkingSection } from '@/services/complex/writing/working';
 import { styleFor } from '@/services/complex/writing/writeValue';
 import { COMPLEX_OPERATORS } from '@/services/expression/complex';
 import { OPERATOR_SIGNS } from '@/services/expression/describe';
-import { toText } from '@/services/formula/toText';
 import { childrenOf, type Tree } from '@/services/formula/tree';
 
 import { calculate, formsOf, valueOf } from '../../support/complex';
