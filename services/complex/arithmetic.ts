@@ -2,7 +2,7 @@ import { rationalOf } from './exact/surd';
 import { NoValue } from './NoValue';
 import * as real from './real';
 import { cos, ln, pow, sqrt } from './realFunctions';
-import { type ComplexValue, fromParts, fromPolar, isZero, rescaled } from './value';
+import { type ComplexValue, fromParts, fromPolar, isZero, type Parts, rescaled } from './value';
 
 const MOST_MULTIPLIED_OUT = 1024;
 
@@ -40,30 +40,33 @@ export function subtract(z: ComplexValue, w: ComplexValue): ComplexValue {
   return add(z, negate(w));
 }
 
-export function multiply(z: ComplexValue, w: ComplexValue): ComplexValue {
-  return fromParts(
-    real.sub(real.mul(z.re, w.re), real.mul(z.im, w.im)),
-    real.add(real.mul(z.re, w.im), real.mul(z.im, w.re)),
-    { modulus: real.mul(z.modulus, w.modulus), angle: real.add(z.angle, w.angle) },
-  );
+function productOfParts(z: Parts, w: Parts): Parts {
+  return {
+    re: real.sub(real.mul(z.re, w.re), real.mul(z.im, w.im)),
+    im: real.add(real.mul(z.re, w.im), real.mul(z.im, w.re)),
+  };
 }
 
-export function reciprocal(z: ComplexValue): ComplexValue {
-  const modulus = real.div(real.ONE, z.modulus);
-  const { re, im, norm, scale } = rescaled(z);
-  const factor = real.div(scale, norm);
-  return fromParts(real.mul(re, factor), real.mul(real.neg(im), factor), {
-    modulus,
-    angle: real.neg(z.angle),
+export function multiply(z: ComplexValue, w: ComplexValue): ComplexValue {
+  const { re, im } = productOfParts(z, w);
+  return fromParts(re, im, {
+    modulus: real.mul(z.modulus, w.modulus),
+    angle: real.add(z.angle, w.angle),
   });
 }
 
 export function divide(z: ComplexValue, w: ComplexValue): ComplexValue {
-  return multiply(z, reciprocal(w));
+  const polar = { modulus: real.div(z.modulus, w.modulus), angle: real.sub(z.angle, w.angle) };
+  const divisor = rescaled(w);
+  const { re, im } = productOfParts(z, {
+    re: real.div(divisor.re, divisor.norm),
+    im: real.div(real.neg(divisor.im), divisor.norm),
+  });
+  return fromParts(real.mul(re, divisor.scale), real.mul(im, divisor.scale), polar);
 }
 
 function multipliedOut(z: ComplexValue, count: number): ComplexValue {
-  if (count < 0) return multipliedOut(reciprocal(z), -count);
+  if (count < 0) return multipliedOut(divide(fromParts(real.ONE), z), -count);
   if (count <= 1) return count === 1 ? z : fromParts(real.ONE);
   const even = multipliedOut(multiply(z, z), count >> 1);
   return count % 2 === 0 ? even : multiply(even, z);
