@@ -1,0 +1,52 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
+
+import { launch, settle, tap } from './launch';
+
+async function type(...keys: string[]) {
+  fireEvent(screen.getByTestId('field-formula'), 'focus');
+  for (const key of keys) fireEvent.press(screen.getByLabelText(key));
+  await settle();
+}
+
+test('a first launch opens on 3D, where the formula keyboard plots a surface', async () => {
+  await launch();
+  expect(screen.getByPlaceholderText('Type f(x, y)')).toHaveProp('inputMode', 'none');
+  await type(...'x^2+y^2', 'Done');
+  expect(screen.getByTestId('plot-3d')).toHaveAccessibleName(/z = x\^2\+y\^2.*z from 0 to 50$/);
+});
+
+test('a curve is drawn, and is there again after a restart', async () => {
+  const storage = await launch();
+  await tap('2D');
+  await type('sin', 'x', 'Done');
+  const { d } = screen.getByTestId('curve-a', { includeHiddenElements: true }).props;
+  expect(d).toMatch(/^M0 .*L390 [\d.]+$/);
+  screen.unmount();
+  await launch(storage);
+  expect(screen.getByTestId('curve-a', { includeHiddenElements: true })).toHaveProp('d', d);
+});
+
+test('every complex mode renders', async () => {
+  await launch();
+  await tap('Complex');
+  expect(screen.getByTestId('result-rect')).toHaveAccessibleName('−1 + 7i');
+  await tap('Power');
+  expect(screen.getByTestId('result-rect')).toHaveAccessibleName('−2 + 2i');
+  await tap('Roots of Unity');
+  expect(screen.getByTestId('result-rect')).toHaveAccessibleName('1 + 0i');
+  await tap('Locus');
+  expect(screen.getByLabelText('|z − (1 + i)| = 2')).toBeOnTheScreen();
+});
+
+if (Platform.OS === 'android') {
+  test('the back button closes the keyboard before it leaves the screen', async () => {
+    await launch();
+    await tap('2D');
+    await type('x');
+    act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+    await settle();
+    expect(screen.queryByLabelText('Formula keyboard')).toBeNull();
+    expect(screen.getByTestId('plot-2d')).toBeOnTheScreen();
+  });
+}
