@@ -1,0 +1,57 @@
+import { tickLabel, ticksBetween, tidyStep } from '@/services/geometry/ticks';
+import { FULL_DETAIL } from '@/services/geometry/detail';
+import type { Bounds, Frame, Size } from '@/services/geometry/types';
+import { pixelOf, spansOf } from '@/services/geometry/viewport';
+
+import { widthOfLabel } from '../../plot2d/axes';
+import { space, TICK_FONT_SIZE } from '../../ui/theme';
+
+export interface ChartFrame extends Frame {
+  /** The part of the window that holds the marks. The rest is margins for the numbers. */
+  area: Bounds;
+  /** Of the axes' numbers. */
+  fontSize: number;
+}
+
+// In ems of the axes' numbers.
+const MARGIN = { top: 2.2, bottom: 2.2, leastLeft: 2.6 };
+const TICK_SPACING = { across: 3.4, up: 5.5 };
+
+function widestLabel(values: number[], fontSize: number): number {
+  return Math.max(0, ...values.map((value) => widthOfLabel(tickLabel(value), fontSize)));
+}
+
+export function ticksUp({ yMax }: Bounds, { height }: Size, fontSize: number): number[] {
+  const share = Math.min((TICK_SPACING.up * fontSize) / height, 0.5);
+  return ticksBetween(0, yMax, tidyStep(share * yMax));
+}
+
+export function ticksAcross(frame: ChartFrame, leastStep: number): number[] {
+  const { area, fontSize } = frame;
+  const apart = (pixels: number): number[] =>
+    ticksBetween(area.xMin, area.xMax, Math.max(tidyStep(pixels * pixelOf(frame).x), leastStep));
+  const spacing = TICK_SPACING.across * fontSize;
+  // A tidy step can be as little as 0.63 of the one asked for.
+  return apart(Math.max(spacing, 1.6 * (widestLabel(apart(spacing), fontSize) + fontSize)));
+}
+
+/** Puts margins around an area. They suit the area that it is gliding to, so that they don't shake. */
+export function chartFrame(area: Bounds, goal: Bounds, size: Size, inkScale: number): ChartFrame {
+  const fontSize = TICK_FONT_SIZE * inkScale;
+  const numbers = widestLabel(ticksUp(goal, size, fontSize), fontSize);
+  const left = Math.max(numbers, MARGIN.leastLeft * fontSize) + space.lg;
+  const right = space.lg * inkScale;
+  const [top, bottom] = [MARGIN.top * fontSize, MARGIN.bottom * fontSize];
+  const spans = spansOf(area);
+  const pixel = {
+    x: spans.x / Math.max(size.width - left - right, 1),
+    y: spans.y / Math.max(size.height - top - bottom, 1),
+  };
+  const bounds = {
+    xMin: area.xMin - left * pixel.x,
+    xMax: area.xMax + right * pixel.x,
+    yMin: area.yMin - bottom * pixel.y,
+    yMax: area.yMax + top * pixel.y,
+  };
+  return { bounds, size, detail: FULL_DETAIL, area, fontSize };
+}

@@ -1,0 +1,43 @@
+import { useStore } from 'zustand';
+
+import type { Distribution, DistributionType } from '@/services/expression/distribution';
+import { type FieldName, readField, withField } from '@/services/probability/fields';
+import { useExpression, useStores, useViewSetting } from '@/stores/hooks';
+import type { Edit } from '@/stores/workspaceStore';
+
+import { useSettled } from '../formula/useFormula';
+
+export interface Field {
+  typed: string;
+  /** The last good reading of the text. Null for an open end. */
+  value: number | null;
+  error: string | null;
+  onChange(text: string): void;
+}
+
+type ByField<Value> = Partial<Record<FieldName, Value>>;
+type Fields = ByField<number | null> & { typed: ByField<string> };
+
+/** The distribution that the chart and the results should show. */
+export function useDistribution(): Distribution {
+  const [type] = useViewSetting('distributionType');
+  const [expression] = useExpression(type);
+  return useSettled(expression.params.dist);
+}
+
+/** One field of the chosen distribution. Its caller renders only when that field changes. */
+export function useField(name: FieldName): Field {
+  const { workspace } = useStores();
+  const [type] = useViewSetting('distributionType');
+  const fieldsIn = ({ data } = workspace.getState()): Fields => data[type].params.dist;
+  const typed = useStore(workspace, (state) => fieldsIn(state).typed[name] ?? '');
+  const value = useStore(workspace, (state) => fieldsIn(state)[name] ?? null);
+
+  function onChange(text: string): void {
+    const { data, edit } = workspace.getState();
+    const dist = withField(data[type].params.dist, name, text);
+    edit(type, { params: { dist } } as Edit<DistributionType>);
+  }
+
+  return { typed, value, error: readField(name, typed).error, onChange };
+}

@@ -1,0 +1,46 @@
+import { type Distribution, MAX_TRIALS } from '../expression/distribution';
+import { type NumberReading, readNumber, readWholeNumber } from '../formula/readNumber';
+
+export type ParameterName = 'n' | 'p' | 'mu' | 'sigma';
+export type FieldName = ParameterName | 'a' | 'b';
+
+function readWithRule(
+  typed: string,
+  holds: (value: number) => boolean,
+  rule: string,
+): NumberReading {
+  const reading = readNumber(typed);
+  if (reading.value !== null && holds(reading.value)) return reading;
+  return { value: null, error: reading.error ?? rule };
+}
+
+/** A field's number, or what is wrong with it. Only the ends of the range may be empty. */
+export function readField(name: FieldName, typed: string): NumberReading {
+  switch (name) {
+    case 'n':
+      return readWholeNumber(typed, 'n', 1, MAX_TRIALS);
+    case 'p':
+      return readWithRule(typed, (p) => p >= 0 && p <= 1, 'p must be a number from 0 to 1');
+    case 'mu':
+      return readWithRule(typed, Number.isFinite, 'μ must be a number');
+    case 'sigma':
+      return readWithRule(typed, (sigma) => sigma > 0, 'σ must be a number greater than 0');
+    default:
+      return readNumber(typed);
+  }
+}
+
+/** The distribution with new text in one field, which keeps its last number if the text is faulty. */
+export function withField<Dist extends Distribution>(
+  dist: Dist,
+  name: FieldName,
+  text: string,
+): Dist {
+  const { value, error } = readField(name, text);
+  const typed = { ...dist.typed, [name]: text };
+  return error ? { ...dist, typed } : { ...dist, typed, [name]: value };
+}
+
+export function hasFaultyField({ typed }: Distribution): boolean {
+  return Object.entries(typed).some(([name, text]) => readField(name as FieldName, text).error);
+}
