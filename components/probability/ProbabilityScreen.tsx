@@ -1,15 +1,25 @@
 import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useIsTyping } from '@/stores/hooks';
 
 import { Screen } from '../ui/Screen';
+import { space } from '../ui/theme';
+import { useLayout } from '../ui/useLayout';
 import { DistributionChart } from './chart/DistributionChart';
 import { DistributionHeader } from './DistributionHeader';
 import { ParameterFields } from './ParameterFields';
 import { RangeFields } from './RangeFields';
-import { SummaryCard } from './SummaryCard';
+import { FormulaCard } from './results/FormulaCard';
+import { OutsideCard } from './results/OutsideCard';
+import { SummaryCard } from './results/SummaryCard';
 
 /** Each part reads the store itself, so that a moving slider redraws only what it changes. */
 export function ProbabilityScreen(): ReactNode {
   const [isSliding, setIsSliding] = useState(false);
+  const { isLarge, isWide } = useLayout();
+  // The fields' message lines then keep them apart.
+  const isTyping = useIsTyping();
   return (
     <Screen
       header={<DistributionHeader />}
@@ -17,10 +27,23 @@ export function ProbabilityScreen(): ReactNode {
       below={
         <>
           <SummaryCard />
-          <ParameterFields onSlidingChange={setIsSliding} />
-          <RangeFields />
+          <View style={!isTyping && styles.spaced}>
+            <ParameterFields onSlidingChange={setIsSliding} />
+            <RangeFields />
+          </View>
+          {isLarge && (
+            <View style={[styles.spaced, !isWide && styles.sideBySide]}>
+              <OutsideCard />
+              <FormulaCard />
+            </View>
+          )}
         </>
       }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  spaced: { gap: space.sm },
+  sideBySide: { flexDirection: 'row' },
+});

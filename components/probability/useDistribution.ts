@@ -5,8 +5,6 @@ import { type FieldName, readField, withField } from '@/services/probability/fie
 import { useExpression, useStores, useViewSetting } from '@/stores/hooks';
 import type { Edit } from '@/stores/workspaceStore';
 
-import { useSettled } from '../formula/useFormula';
-
 export interface Field {
   typed: string;
   /** The last good reading of the text. Null for an open end. */
@@ -18,11 +16,21 @@ export interface Field {
 type ByField<Value> = Partial<Record<FieldName, Value>>;
 type Fields = ByField<number | null> & { typed: ByField<string> };
 
-/** The distribution that the chart and the results should show. */
 export function useDistribution(): Distribution {
   const [type] = useViewSetting('distributionType');
   const [expression] = useExpression(type);
-  return useSettled(expression.params.dist);
+  return expression.params.dist;
+}
+
+/** Records new text for a field of the chosen distribution. */
+export function useSetField(): (name: FieldName, text: string) => void {
+  const { workspace } = useStores();
+  const [type] = useViewSetting('distributionType');
+  return (name, text) => {
+    const { data, edit } = workspace.getState();
+    const dist = withField(data[type].params.dist, name, text);
+    edit(type, { params: { dist } } as Edit<DistributionType>);
+  };
 }
 
 /** One field of the chosen distribution. Its caller renders only when that field changes. */
@@ -32,12 +40,7 @@ export function useField(name: FieldName): Field {
   const fieldsIn = ({ data } = workspace.getState()): Fields => data[type].params.dist;
   const typed = useStore(workspace, (state) => fieldsIn(state).typed[name] ?? '');
   const value = useStore(workspace, (state) => fieldsIn(state)[name] ?? null);
-
-  function onChange(text: string): void {
-    const { data, edit } = workspace.getState();
-    const dist = withField(data[type].params.dist, name, text);
-    edit(type, { params: { dist } } as Edit<DistributionType>);
-  }
-
+  const setField = useSetField();
+  const onChange = (text: string): void => setField(name, text);
   return { typed, value, error: readField(name, typed).error, onChange };
 }

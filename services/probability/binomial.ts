@@ -24,6 +24,12 @@ export function countsIn({ min, max }: Range): Range {
   return { min: Math.ceil(min), max: Math.floor(max) };
 }
 
+/** The stretch of the axis that the bars of a range stand on. */
+export function aroundBars(range: Range): Range {
+  const { min, max } = countsIn(range);
+  return { min: min - 0.5, max: max + 0.5 };
+}
+
 export function binomial(n: number, p: number): Binomial {
   // In decimal, as p was typed: in binary, 1 − 0.999999999999999 is wrong in the fourth figure.
   const q = Decimal.sub(1, p).toNumber();

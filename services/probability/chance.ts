@@ -26,3 +26,9 @@ export function formatProbability(probability: number): string {
   const [mantissa, exponent] = rounded.toExponential(FIGURES - 1).split('e');
   return `${mantissa}×10${superscript(Number(exponent))}`;
 }
+
+/** Such as "P(X = 5) = 0.2461" or "P(X = 0) > 0.9999". */
+export function stateProbability(event: string, probability: number): string {
+  const text = formatProbability(probability);
+  return /^[<>]/.test(text) ? `${event} ${text}` : `${event} = ${text}`;
+}

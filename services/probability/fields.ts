@@ -1,17 +1,30 @@
 import { type Distribution, MAX_TRIALS } from '../expression/distribution';
-import { type NumberReading, readNumber, readWholeNumber } from '../formula/readNumber';
+import { toPlainText } from '../formula/notation/plainText';
+import { type NumberReading, readWholeNumber } from '../formula/readNumber';
+import { readExactly } from './readExactly';
 
 export type ParameterName = 'n' | 'p' | 'mu' | 'sigma';
 export type FieldName = ParameterName | 'a' | 'b';
+
+const OPEN_ENDS = { a: /^-\s*(∞|inf|infinity)$/, b: /^\+?\s*(∞|inf|infinity)$/ };
 
 function readWithRule(
   typed: string,
   holds: (value: number) => boolean,
   rule: string,
 ): NumberReading {
-  const reading = readNumber(typed);
+  const reading = readExactly(typed);
   if (reading.value !== null && holds(reading.value)) return reading;
   return { value: null, error: reading.error ?? rule };
+}
+
+function readEnd(name: 'a' | 'b', typed: string): NumberReading {
+  const isOpen = typed === '' || OPEN_ENDS[name].test(toPlainText(typed).text.trim());
+  return isOpen ? { value: null, error: null } : readExactly(typed);
+}
+
+function withoutPercent(typed: string): string {
+  return typed.replace(/^\s*([\d.,]+)\s*%\s*$/, '$1/100');
 }
 
 /** A field's number, or what is wrong with it. Only the ends of the range may be empty. */
@@ -20,13 +33,17 @@ export function readField(name: FieldName, typed: string): NumberReading {
     case 'n':
       return readWholeNumber(typed, 'n', 1, MAX_TRIALS);
     case 'p':
-      return readWithRule(typed, (p) => p >= 0 && p <= 1, 'p must be a number from 0 to 1');
+      return readWithRule(
+        withoutPercent(typed),
+        (p) => p >= 0 && p <= 1,
+        'p must be a number from 0 to 1',
+      );
     case 'mu':
       return readWithRule(typed, Number.isFinite, 'μ must be a number');
     case 'sigma':
       return readWithRule(typed, (sigma) => sigma > 0, 'σ must be a number greater than 0');
     default:
-      return readNumber(typed);
+      return readEnd(name, typed);
   }
 }
 

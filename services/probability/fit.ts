@@ -1,7 +1,7 @@
 import type { Bounds, Range } from '../geometry/types';
 import { spansOf } from '../geometry/viewport';
 import { clamp } from '../numbers/clamp';
-import type { Binomial } from './binomial';
+import { aroundBars, type Binomial } from './binomial';
 import { density, type Normal } from './normal';
 import type { Ends } from './range';
 
@@ -12,7 +12,7 @@ export interface Fit {
   roomy: Bounds;
 }
 
-const HEADROOM = 1.25;
+const HEADROOM = 1.2;
 const FEWEST_BARS = 21;
 /** How many times wider or taller than the roomy window another can be and still read well. */
 const MOST_SLACK = 1.75;
@@ -27,8 +27,9 @@ function countsWithin({ n, mean, deviation }: Binomial, deviations: number): Ran
   };
 }
 
-function barBounds({ min, max }: Range, yMax: number): Bounds {
-  return { xMin: min - 0.5, xMax: max + 0.5, yMin: 0, yMax };
+function barBounds(counts: Range, yMax: number): Bounds {
+  const { min, max } = aroundBars(counts);
+  return { xMin: min, xMax: max, yMin: 0, yMax };
 }
 
 export function fitBinomial(model: Binomial): Fit {
@@ -54,7 +55,7 @@ export function fitNormal(normal: Normal & Ends): Fit {
     yMin: 0,
     yMax,
   });
-  return { core: around(2.5, 0, peak), roomy: around(3.5, 1, HEADROOM * peak) };
+  return { core: around(2.5, 0, peak), roomy: around(4.2, 1, HEADROOM * peak) };
 }
 
 /** Whether a window shows the distribution well enough to be left alone. */

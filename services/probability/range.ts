@@ -15,6 +15,13 @@ export function rangeOf({ a, b }: Ends): Range | null {
   return { min: Math.min(from, to), max: Math.max(from, to) };
 }
 
+/** The end nearest to x, if one is within reach. */
+export function endNear(ends: Ends, x: number, reach: number): keyof Ends | null {
+  const distanceTo = (name: keyof Ends): number => Math.abs((ends[name] ?? Infinity) - x);
+  const nearest = distanceTo('a') < distanceTo('b') ? 'a' : 'b';
+  return distanceTo(nearest) <= reach ? nearest : null;
+}
+
 /** An end as its number where that is short, and otherwise as its letter. It is never rounded. */
 export function writeEnd(end: number, { a }: Ends): string {
   const text = formatNumber(end, 17);

@@ -1,21 +1,17 @@
 import { Decimal } from 'decimal.js';
 
 import type { Distribution } from '../expression/distribution';
+import type { Range } from '../geometry/types';
 import { formatNumber, superscript, withTrueMinus } from '../numbers/format';
-import { binomial } from './binomial';
+import { aroundBars, binomial } from './binomial';
 import { formatProbability } from './chance';
 import { normalProbability, zScore } from './normal';
-import { END_NAMES, rangeOf, writeEvent } from './range';
+import { END_NAMES, rangeOf, writeEnd, writeEvent } from './range';
 
 /** A named number, written out. It has no text while the end that it needs is empty. */
 export interface Figure {
   name: string;
   text: string | null;
-}
-
-export interface Summary {
-  statistics: Figure[];
-  probability: Figure;
 }
 
 const MOST_EXACT_FIGURES = 6;
@@ -32,7 +28,7 @@ function formatStatistic(value: Decimal.Value): string {
   return `${withTrueMinus(mantissa)}×10${superscript(shown.e)}`;
 }
 
-function statisticsOf(dist: Distribution): Figure[] {
+export function statisticsOf(dist: Distribution): Figure[] {
   if (dist.type === 'binomial') {
     const { mean, variance, deviation } = binomial(dist.n, dist.p);
     return [
@@ -51,17 +47,31 @@ function statisticsOf(dist: Distribution): Figure[] {
   ];
 }
 
-/** P(a ≤ X ≤ b), or null if there is no range. */
-export function probabilityOf(dist: Distribution): number | null {
-  const range = rangeOf(dist);
-  if (!range) return null;
+export function probabilityOf(dist: Distribution, range: Range): number {
   return dist.type === 'binomial'
     ? binomial(dist.n, dist.p).probabilityOf(range)
     : normalProbability(dist, range);
 }
 
-export function summaryOf(dist: Distribution): Summary {
-  const probability = probabilityOf(dist);
-  const text = probability === null ? null : formatProbability(probability);
-  return { statistics: statisticsOf(dist), probability: { name: writeEvent(dist), text } };
+/** P(a ≤ X ≤ b). */
+export function insideRange(dist: Distribution): Figure {
+  const range = rangeOf(dist);
+  return { name: writeEvent(dist), text: range && formatProbability(probabilityOf(dist, range)) };
+}
+
+/** The probability beyond each end that the range has. */
+export function outsideRange(dist: Distribution): Figure[] {
+  const range = rangeOf(dist);
+  if (!range) return [];
+  const edges = dist.type === 'binomial' ? aroundBars(range) : range;
+  const tails = [
+    { sign: '<', end: range.min, min: -Infinity, max: edges.min },
+    { sign: '>', end: range.max, min: edges.max, max: Infinity },
+  ];
+  return tails
+    .filter(({ end }) => Number.isFinite(end))
+    .map(({ sign, end, ...tail }) => ({
+      name: `P(X ${sign} ${writeEnd(end, dist)})`,
+      text: formatProbability(probabilityOf(dist, tail)),
+    }));
 }

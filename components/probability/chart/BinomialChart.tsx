@@ -5,8 +5,8 @@ import type { Distribution } from '@/services/expression/distribution';
 import { contains } from '@/services/geometry/viewport';
 import { clamp } from '@/services/numbers/clamp';
 import { formatNumber } from '@/services/numbers/format';
-import { binomial, countsIn } from '@/services/probability/binomial';
-import { formatProbability } from '@/services/probability/chance';
+import { aroundBars, binomial } from '@/services/probability/binomial';
+import { stateProbability } from '@/services/probability/chance';
 import { fitBinomial } from '@/services/probability/fit';
 import { rangeOf } from '@/services/probability/range';
 
@@ -33,7 +33,7 @@ export function BinomialChart({ dist, isHeld }: Props): ReactNode {
   const view = useChartView(fitBinomial(model), isHeld);
   const { frame } = view;
   const range = rangeOf(dist);
-  const shaded = range && countsIn(range);
+  const shaded = range && aroundBars(range);
   const [tapped, setTapped] = useState<number | null>(null);
   const hasBar = (k: number): boolean =>
     k <= model.n && frame !== null && contains(frame.area, { x: k, y: 0 });
@@ -55,22 +55,20 @@ export function BinomialChart({ dist, isHeld }: Props): ReactNode {
         view={view}
         description={`Binomial distribution with n = ${dist.n} and p = ${formatNumber(dist.p, 15)}, tallest at k = ${model.mode}`}
         isDiscrete
-        onPoint={choose}
+        onTap={choose}
+        onDrag={choose}
         accessibilityActions={STEPS}
         onAccessibilityAction={({ nativeEvent }) => step(nativeEvent.actionName)}
         {...({ onKeyDown: ({ key }: KeyboardEvent) => step(key) } as ViewProps)}
       >
-        {frame && shaded && shaded.min <= shaded.max && (
-          <RangeBand frame={frame} min={shaded.min - 0.5} max={shaded.max + 0.5} />
-        )}
+        {frame && shaded && <RangeBand frame={frame} {...shaded} />}
         {frame && <Bars frame={frame} model={model} shaded={shaded} chosen={chosen} />}
       </Chart>
       {frame && hasBar(chosen) && (
         <Callout
           frame={frame}
           point={{ x: chosen, y: Math.min(model.mass(chosen), frame.bounds.yMax) }}
-          name={`P(X = ${chosen})`}
-          text={formatProbability(model.mass(chosen))}
+          text={stateProbability(`P(X = ${chosen})`, model.mass(chosen))}
         />
       )}
       {frame && isHeld && <PeakPointer frame={frame} peak={model.mode} />}

@@ -7,35 +7,58 @@ import { toPlane } from '@/services/geometry/viewport';
 import { clamp } from '@/services/numbers/clamp';
 
 import { GestureSurface } from '../../ui/GestureSurface';
+import type { GestureHandlers } from '../../ui/plotGesture';
 import { ChartAxes } from './ChartAxes';
 import type { ChartView } from './useChartView';
 
-interface Props extends ViewProps {
+/** Each gets the finger's place along the axis. */
+export interface ChartHandlers {
+  onTouch?(x: number): void;
+  onTap?(x: number): void;
+  onDrag?(x: number): void;
+  onRelease?(): void;
+}
+
+interface Props extends ViewProps, ChartHandlers {
   view: ChartView;
   /** What is drawn, for screen readers. The window is added to it. */
   description: string;
   /** The variable along the foot. */
   variable?: string;
   isDiscrete?: boolean;
-  /** Gets the place along the axis of a finger that taps or drags. */
-  onPoint?(x: number): void;
 }
 
 /** The axes of a distribution, under its SVG marks. */
-export function Chart(props: Props): ReactNode {
-  const { view, description, variable = 'x', isDiscrete, onPoint, children, ...rest } = props;
+export function Chart({
+  view,
+  description,
+  variable = 'x',
+  isDiscrete,
+  onTouch,
+  onTap,
+  onDrag,
+  onRelease,
+  children,
+  ...rest
+}: Props): ReactNode {
   const { frame } = view;
-
-  function point(at: Point): void {
-    if (frame) onPoint?.(clamp(toPlane(frame, at).x, frame.area.xMin, frame.area.xMax));
-  }
+  const alongAxis = (at: Point, handler?: (x: number) => void): void => {
+    if (frame) handler?.(clamp(toPlane(frame, at).x, frame.area.xMin, frame.area.xMax));
+  };
+  const handlers: GestureHandlers = {
+    onTouch: (at) => alongAxis(at, onTouch),
+    onTap: (at) => alongAxis(at, onTap),
+    onDrag: (_by, at) => alongAxis(at, onDrag),
+    onRelease: () => onRelease?.(),
+    onZoom() {},
+  };
 
   return (
     <GestureSurface
       {...rest}
       testID="plot-2d"
       aria-label={`${description}, ${variable}`}
-      handlers={{ onTap: point, onDrag: (_by, at) => point(at), onZoom() {}, onRelease() {} }}
+      handlers={handlers}
       onLayout={view.onLayout}
     >
       {frame && (

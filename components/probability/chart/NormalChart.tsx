@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import type { Distribution } from '@/services/expression/distribution';
 import { formatNumber } from '@/services/numbers/format';
@@ -9,9 +9,11 @@ import { rangeOf } from '@/services/probability/range';
 import { Callout } from '../../plot2d/Callout';
 import { Bell } from './Bell';
 import { Chart } from './Chart';
+import { EndHandles } from './EndHandles';
 import { PeakPointer } from './PeakPointer';
 import { RangeBand } from './RangeBand';
 import { useChartView } from './useChartView';
+import { useEndDrag } from './useEndDrag';
 
 interface Props {
   dist: Distribution<'normal'>;
@@ -22,19 +24,23 @@ interface Props {
 
 export function NormalChart({ dist, variable, isHeld }: Props): ReactNode {
   const normal = variable === 'z' ? standardised(dist) : dist;
-  const view = useChartView(fitNormal(normal), isHeld);
+  const [isDragging, setIsDragging] = useState(false);
+  const view = useChartView(fitNormal(normal), isHeld || isDragging);
   const { frame } = view;
+  const endDrag = useEndDrag(dist, frame, setIsDragging);
   const shaded = rangeOf(normal);
   const [mu, sigma] = [dist.mu, dist.sigma].map((value) => formatNumber(value, 15));
   return (
     <>
       <Chart
+        {...(variable === 'x' && endDrag)}
         view={view}
         variable={variable}
         description={`Normal distribution with μ = ${mu} and σ = ${sigma}`}
       >
         {frame && shaded && <RangeBand frame={frame} {...shaded} />}
         {frame && <Bell frame={frame} normal={normal} shaded={shaded} />}
+        {frame && <EndHandles frame={frame} a={normal.a} b={normal.b} />}
       </Chart>
       {frame && variable === 'z' && (
         <Callout

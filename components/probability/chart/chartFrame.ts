@@ -2,9 +2,9 @@ import { tickLabel, ticksBetween, tidyStep } from '@/services/geometry/ticks';
 import { FULL_DETAIL } from '@/services/geometry/detail';
 import type { Bounds, Frame, Size } from '@/services/geometry/types';
 import { pixelOf, spansOf } from '@/services/geometry/viewport';
+import { clamp } from '@/services/numbers/clamp';
 
 import { widthOfLabel } from '../../plot2d/axes';
-import { space, TICK_FONT_SIZE } from '../../ui/theme';
 
 export interface ChartFrame extends Frame {
   /** The part of the window that holds the marks. The rest is margins for the numbers. */
@@ -14,15 +14,15 @@ export interface ChartFrame extends Frame {
 }
 
 // In ems of the axes' numbers.
-const MARGIN = { top: 2.2, bottom: 2.2, leastLeft: 2.6 };
-const TICK_SPACING = { across: 3.4, up: 5.5 };
+const MARGIN = { top: 3, bottom: 2.2, left: 1.6, right: 1.4 };
+const TICK_SPACING = { across: 3.4, up: 5 };
 
 function widestLabel(values: number[], fontSize: number): number {
   return Math.max(0, ...values.map((value) => widthOfLabel(tickLabel(value), fontSize)));
 }
 
 export function ticksUp({ yMax }: Bounds, { height }: Size, fontSize: number): number[] {
-  const share = Math.min((TICK_SPACING.up * fontSize) / height, 0.5);
+  const share = clamp((TICK_SPACING.up * fontSize) / height, 1 / 6, 1 / 2);
   return ticksBetween(0, yMax, tidyStep(share * yMax));
 }
 
@@ -36,11 +36,10 @@ export function ticksAcross(frame: ChartFrame, leastStep: number): number[] {
 }
 
 /** Puts margins around an area. They suit the area that it is gliding to, so that they don't shake. */
-export function chartFrame(area: Bounds, goal: Bounds, size: Size, inkScale: number): ChartFrame {
-  const fontSize = TICK_FONT_SIZE * inkScale;
+export function chartFrame(area: Bounds, goal: Bounds, size: Size, fontSize: number): ChartFrame {
   const numbers = widestLabel(ticksUp(goal, size, fontSize), fontSize);
-  const left = Math.max(numbers, MARGIN.leastLeft * fontSize) + space.lg;
-  const right = space.lg * inkScale;
+  const left = numbers + MARGIN.left * fontSize;
+  const right = MARGIN.right * fontSize;
   const [top, bottom] = [MARGIN.top * fontSize, MARGIN.bottom * fontSize];
   const spans = spansOf(area);
   const pixel = {

@@ -4,6 +4,7 @@ import type { LayoutChangeEvent } from 'react-native';
 import type { Bounds } from '@/services/geometry/types';
 import { type Fit, stillSuits } from '@/services/probability/fit';
 
+import { TICK_FONT_SIZE } from '../../ui/theme';
 import { useGlide } from '../../ui/useGlide';
 import { useLayout } from '../../ui/useLayout';
 import { useSize } from '../../ui/useSize';
@@ -15,17 +16,19 @@ export interface ChartView {
   onLayout(event: LayoutChangeEvent): void;
 }
 
+const PROJECTED_FONT_SIZE = 17;
+
 /** Axes that stand still while held, and otherwise glide to a new fit only when they must. */
 export function useChartView(fit: Fit, isHeld: boolean): ChartView {
   const [size, onLayout] = useSize();
-  const { inkScale } = useLayout();
+  const fontSize = useLayout().isLarge ? PROJECTED_FONT_SIZE : TICK_FONT_SIZE;
   const [{ from, to }, setGlide] = useState({ from: null as Bounds | null, to: fit.roomy });
   const area = useGlide(from, to);
   if (!isHeld && !stillSuits(to, fit)) setGlide({ from: area, to: fit.roomy });
 
   const frame = useMemo(
-    () => size && chartFrame(area, to, size, inkScale),
-    [area, to, size, inkScale],
+    () => size && chartFrame(area, to, size, fontSize),
+    [area, to, size, fontSize],
   );
   return { frame, onLayout };
 }
