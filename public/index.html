@@ -19,6 +19,9 @@
       #root {
         display: flex;
       }
+      ::selection {
+        background: #2de2ff55;
+      }
       :where(:focus-visible) {
         outline: 2px solid #2de2ff;
         outline-offset: -2px;

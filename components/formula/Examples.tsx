@@ -12,6 +12,7 @@ import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 import { colors, radius, space, TOUCH_TARGET } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
+import { useIsCramped } from '../ui/useIsCramped';
 import { useLayout } from '../ui/useLayout';
 import { Typeset } from './Typeset';
 import { useParsed } from './useFormula';
@@ -70,11 +71,11 @@ function ExampleButton({
 
 /** Formulas to tap, at the foot of an empty plot. A wide screen has ExampleCard instead. */
 export function ExampleChips({ kind }: { kind: Kind }): ReactNode {
-  const { isWide } = useLayout();
+  const { isWide, isShort } = useLayout();
   if (useIsTyping() || isWide) return null;
   return (
-    <View style={styles.foot}>
-      <Row wraps style={styles.chips}>
+    <View style={!isShort && styles.foot}>
+      <Row style={styles.chips}>
         {EXAMPLES[kind].map((example) => (
           <ExampleButton key={example.source} kind={kind} {...example} />
         ))}
@@ -84,7 +85,8 @@ export function ExampleChips({ kind }: { kind: Kind }): ReactNode {
 }
 
 export const ExampleCard = memo(function ExampleCard({ kind }: { kind: Kind }): ReactNode {
-  if (!useLayout().isWide) return null;
+  const { isWide } = useLayout();
+  if (useIsCramped() || !isWide) return null;
   return (
     <Card title="Try one">
       {EXAMPLES[kind].map((example) => (
@@ -96,6 +98,7 @@ export const ExampleCard = memo(function ExampleCard({ kind }: { kind: Kind }): 
 
 const styles = StyleSheet.create({
   example: {
+    flexShrink: 1,
     minHeight: TOUCH_TARGET,
     flexDirection: 'row',
     alignItems: 'center',
@@ -108,10 +111,10 @@ const styles = StyleSheet.create({
   row: { justifyContent: 'space-between', borderRadius: radius.md, borderColor: colors.raised },
   foot: {
     position: 'absolute',
-    left: space.sm,
-    right: space.sm,
+    left: 0,
+    right: 0,
     bottom: space.sm,
     pointerEvents: 'box-none',
   },
-  chips: { justifyContent: 'center', pointerEvents: 'box-none' },
+  chips: { justifyContent: 'center', paddingHorizontal: space.lg, pointerEvents: 'box-none' },
 });

@@ -9,6 +9,7 @@ import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 import { colors, space, withOpacity } from '../ui/theme';
 import { useAnnouncement } from '../ui/useAnnouncement';
+import { useLayout } from '../ui/useLayout';
 
 export interface FieldMessageProps {
   error: FormulaError | string | null;
@@ -16,7 +17,7 @@ export interface FieldMessageProps {
   typed?: string;
   /** One tap that puts it right. */
   offer?: { label: string; run(): void } | null;
-  /** Where room is short, the empty line is kept only while the keyboard is up. */
+  /** The empty line is kept only while the keyboard is up, and never on a short screen. */
   isCompact?: boolean;
 }
 
@@ -47,9 +48,10 @@ export function FieldMessage({
   isCompact,
 }: FieldMessageProps): ReactNode {
   const { message, position } = typeof error === 'string' ? { message: error } : { ...error };
-  const isTyping = useIsTyping();
+  const { isShort } = useLayout();
+  const keepsRoom = (useIsTyping() && !isShort) || !isCompact;
   useAnnouncement(message);
-  if (isCompact && !isTyping && !error && !offer) return null;
+  if (!keepsRoom && !error && !offer) return null;
   return (
     <Row style={styles.line}>
       <View role="alert" style={styles.message}>

@@ -9,7 +9,7 @@ import type { FieldMessageProps } from './FieldMessage';
 import { FormulaField } from './FormulaField';
 
 interface Props extends Pick<FieldMessageProps, 'offer'> {
-  expression: ComparableExpression;
+  expression: Pick<ComparableExpression, 'kind' | 'source'>;
   error: FormulaError | null;
   onChange(source: string): void;
 }

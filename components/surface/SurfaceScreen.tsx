@@ -39,13 +39,13 @@ export function SurfaceScreen(): ReactNode {
       }
       plot={
         <>
+          {isEmpty && <Wordmark />}
           <SurfacePlot
             {...params}
             description={describeGraph(kind, needs ? '' : source)}
             formula={formula.compiled}
             onDomainChange={setDomain}
           />
-          {isEmpty && <Wordmark />}
           {isEmpty && <ExampleChips kind={kind} />}
         </>
       }

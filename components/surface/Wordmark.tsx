@@ -8,12 +8,14 @@ import { GlowPath } from '../plot2d/GlowPath';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 import { colors, space } from '../ui/theme';
+import { useLayout } from '../ui/useLayout';
 
 /** Heads the empty 3D plot. */
 export function Wordmark(): ReactNode {
+  const { isShort } = useLayout();
   if (useIsTyping()) return null;
   return (
-    <Row style={styles.wordmark}>
+    <Row style={[styles.wordmark, !isShort && styles.floating]}>
       <View aria-hidden>
         <Svg width={56} height={44}>
           <GlowPath d="M28 22C34 39 42 39 48 22" color={colors.magenta} width={3} />
@@ -28,11 +30,6 @@ export function Wordmark(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  wordmark: {
-    position: 'absolute',
-    top: space.md,
-    alignSelf: 'center',
-    gap: space.xs,
-    pointerEvents: 'none',
-  },
+  wordmark: { alignSelf: 'center', gap: space.xs, pointerEvents: 'none' },
+  floating: { position: 'absolute', top: space.md, zIndex: 1 },
 });

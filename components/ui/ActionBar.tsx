@@ -5,7 +5,7 @@ import { Card } from './Card';
 import { Icon } from './Icon';
 import type { IconButtonProps } from './IconButton';
 import { Text } from './Text';
-import { radius, space } from './theme';
+import { radius } from './theme';
 import { Touchable } from './Touchable';
 import { useIsCramped } from './useIsCramped';
 
@@ -27,11 +27,12 @@ export function ActionButton({ icon, label, color, onPress }: IconButtonProps): 
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', gap: 0, paddingHorizontal: space.xs, paddingVertical: 0 },
+  bar: { flexDirection: 'row', gap: 0, paddingHorizontal: 2, paddingVertical: 0 },
   hidden: { display: 'none' },
   action: {
     flexGrow: 1,
-    minWidth: 44,
+    minWidth: 36,
+    paddingHorizontal: 3,
     minHeight: 58,
     alignItems: 'center',
     justifyContent: 'center',

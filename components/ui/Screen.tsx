@@ -16,20 +16,23 @@ interface Props {
   above?: ReactNode;
   plot: ReactNode;
   below?: ReactNode;
+  /** Keeps the controls above and below the plot on a wide screen too. */
+  isStacked?: boolean;
 }
 
 /**
  * The layout of every plot screen. On a phone the controls sit above and below the plot; on a wide
  * screen they form a column beside it. Only styles differ, so turning the device remounts nothing.
  */
-export function Screen({ header, above, plot, below }: Props): ReactNode {
+export function Screen({ header, above, plot, below, isStacked }: Props): ReactNode {
   const hostId = useId();
   const isTyping = useIsTyping(hostId);
   const { width, height } = useWindowDimensions();
-  const { isWide, isShort } = useLayout();
+  const { isShort, ...layout } = useLayout();
+  const isWide = layout.isWide && !isStacked;
   const insets = useScreenInsets();
 
-  const columnWidth = clamp(width * 0.4, 300, 400);
+  const columnWidth = clamp(width * 0.44, 300, 400);
   const column = isWide && { width: columnWidth };
   const plotPlace = isWide
     ? [styles.plotBeside, { left: columnWidth }]
@@ -55,7 +58,7 @@ export function Screen({ header, above, plot, below }: Props): ReactNode {
           </ControlScroll>
         )}
         <View style={plotPlace}>
-          {plot}
+          <View style={styles.plot}>{plot}</View>
           <ToastOutlet edge="top" />
         </View>
         {below && (
@@ -79,6 +82,7 @@ const styles = StyleSheet.create({
   screen: { flex: 1, paddingTop: space.md },
   header: { paddingHorizontal: space.lg, paddingBottom: space.sm },
   hidden: { display: 'none' },
+  plot: { flex: 1, zIndex: 0 },
   plotBetween: { flex: 1 },
   plotBeside: {
     position: 'absolute',

@@ -34,7 +34,11 @@ export function Segmented<Value>({ label, segments, value, onChange }: Props<Val
             aria-label={segment.label}
             aria-checked={isChosen}
             onPress={() => onChange(segment.value)}
-            style={[styles.segment, isChosen && styles.chosen]}
+            style={[
+              styles.segment,
+              segment.label.includes(' ') && styles.wrapping,
+              isChosen && styles.chosen,
+            ]}
           >
             <Text
               variant={segment.sign ? 'title' : 'label'}
@@ -68,6 +72,7 @@ const styles = StyleSheet.create({
     borderWidth: 3,
     borderColor: colors.panel,
   },
+  wrapping: { flexShrink: 1 },
   chosen: { backgroundColor: colors.highlight },
   text: { textAlign: 'center' },
 });

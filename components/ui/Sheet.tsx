@@ -73,12 +73,14 @@ export function Sheet({ title, children, list, footer, onClose }: Props): ReactN
               {list}
               {footer && <Row style={styles.footer}>{footer}</Row>}
             </View>
-            <View style={isKeyboardBeside && styles.half}>
+            <View style={isKeyboardBeside && [styles.half, styles.keyboardSide]}>
               <FormulaKeyboard />
             </View>
-            <ToastOutlet edge="top" />
           </View>
         </KeyboardHostContext>
+        <View style={[styles.toasts, { top: insets.top }]}>
+          <ToastOutlet edge="top" />
+        </View>
       </KeyboardAvoidingView>
     </Modal>
   );
@@ -109,6 +111,8 @@ const styles = StyleSheet.create({
   dialog: { marginBottom: space.xl, borderRadius: CORNER, borderBottomWidth: 1 },
   sideBySide: { flexDirection: 'row', maxWidth: 720 },
   half: { flex: 1, justifyContent: 'flex-end' },
+  toasts: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'box-none' },
+  keyboardSide: { backgroundColor: colors.panel },
   body: { flexShrink: 1 },
   header: { paddingLeft: space.lg, paddingRight: space.xs, paddingVertical: space.sm },
   title: { flex: 1 },

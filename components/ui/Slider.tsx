@@ -79,6 +79,7 @@ export function Slider(props: SliderProps): ReactNode {
       onValueChange={moveTo}
       onSlidingStart={() => setSliding(true)}
       onSlidingComplete={() => setSliding(false)}
+      onResponderTerminate={() => setSliding(false)}
       minimumTrackTintColor={color}
       maximumTrackTintColor={colors.line}
       thumbTintColor={colors.text}
@@ -88,5 +89,6 @@ export function Slider(props: SliderProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  slider: { flex: 1, height: TOUCH_TARGET },
+  // A browser would otherwise take a slanted drag for a scroll.
+  slider: { flex: 1, height: TOUCH_TARGET, touchAction: 'none' },
 });

@@ -14,6 +14,7 @@ export interface Real {
 }
 
 const ROUNDING = 2 * Number.EPSILON;
+const CANCELLED_SHARE = 1e-7;
 
 export function exactly(exact: Surd): Real {
   const value = toFloat(exact);
@@ -54,8 +55,12 @@ export function abs(a: Real): Real {
 }
 
 export function add(a: Real, b: Real): Real {
+  if (isExactZero(b)) return a;
   const exact = a.exact && b.exact && collect([...a.exact, ...b.exact]);
-  return exact ? exactly(exact) : roughlyOrZero(a.value + b.value, a.error + b.error);
+  if (exact) return exactly(exact);
+  // After many steps the bound on the error is far too gloomy to be the only judge of a zero.
+  const cancels = Math.abs(a.value + b.value) <= CANCELLED_SHARE * Math.abs(a.value);
+  return (cancels ? roughlyOrZero : roughly)(a.value + b.value, a.error + b.error);
 }
 
 export function sub(a: Real, b: Real): Real {
@@ -80,7 +85,9 @@ export function div(a: Real, b: Real): Real {
 }
 
 export function areProvedEqual(a: Real, b: Real): boolean {
-  return isExactZero(sub(a, b));
+  return (
+    a.exact !== null && b.exact !== null && collect([...a.exact, ...flipped(b.exact)])?.length === 0
+  );
 }
 
 export const FULL_TURN = mul(TWO, PI);

@@ -62,6 +62,7 @@ export function ln(a: Real): Real {
     return real.rational(powerOfE);
   // Just beside 1, an exact number knows its distance from 1 better than its float does.
   const excess = real.sub(a, real.ONE);
-  if (Math.abs(excess.value) < 0.5) return real.roughly(Math.log1p(excess.value), 2 * excess.error);
+  if (Math.abs(excess.value) < 0.5)
+    return real.roughly(Math.log1p(excess.value), excess.error / a.value);
   return real.roughly(Math.log(a.value), a.error / a.value);
 }

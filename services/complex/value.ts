@@ -61,10 +61,10 @@ function modulusOf(parts: Parts): Real {
 function angleOf(parts: Parts): Real {
   if (real.isExactZero(parts.im)) return parts.re.value < 0 ? real.PI : real.ZERO;
   if (real.isExactZero(parts.re)) return parts.im.value < 0 ? real.neg(RIGHT_ANGLE) : RIGHT_ANGLE;
-  const { re, im, norm } = rescaled(parts);
-  const radians = Math.atan2(im.value, re.value);
+  const radians = Math.atan2(parts.im.value, parts.re.value);
   const steps = (24 * radians) / Math.PI;
   if (Math.abs(steps - Math.round(steps)) < 1e-9) {
+    const { re, im } = rescaled(parts);
     const candidate = real.mul(real.rational(new Fraction(Math.round(steps), 24)), real.PI);
     const doubled = real.add(candidate, candidate);
     const squareRe = real.sub(real.mul(re, re), real.mul(im, im));
@@ -72,8 +72,9 @@ function angleOf(parts: Parts): Real {
     if (real.areProvedEqual(real.mul(squareIm, cos(doubled)), real.mul(squareRe, sin(doubled))))
       return candidate;
   }
-  const error = (Math.abs(re.value) * im.error + Math.abs(im.value) * re.error) / norm.value;
-  return real.roughly(radians, error);
+  const sideways =
+    Math.abs(Math.cos(radians)) * parts.im.error + Math.abs(Math.sin(radians)) * parts.re.error;
+  return real.roughly(radians, sideways / Math.hypot(parts.re.value, parts.im.value));
 }
 
 /** An exact angle brought into (−π, π], or null if the number of turns is in doubt. */

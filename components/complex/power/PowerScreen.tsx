@@ -1,13 +1,16 @@
 import { type ReactNode, useMemo } from 'react';
+import { useStore } from 'zustand';
 
 import { NO_OUTCOME } from '@/services/complex/evaluate';
 import { deMoivre, powerName, wholePower } from '@/services/complex/modes/power';
 import { isZero } from '@/services/complex/value';
 import { MAX_POWER } from '@/services/expression/complex';
-import { useExpression } from '@/stores/hooks';
+import type { FormulaKind } from '@/services/formula/kinds';
+import { useExpression, useStores } from '@/stores/hooks';
 
 import { Screen } from '../../ui/Screen';
 import { colors } from '../../ui/theme';
+import { useLayout } from '../../ui/useLayout';
 import { ModeHeader } from '../ModeHeader';
 import { OperandFields } from '../OperandFields';
 import { vectorsOf } from '../plane/vectors';
@@ -30,6 +33,10 @@ export function PowerScreen(): ReactNode {
   const z = base.value;
   const outcome = useMemo(() => (z ? wholePower(z, k) : NO_OUTCOME), [z, k]);
   const result = outcome.value;
+  // A short screen has room for one field and the result above the keyboard.
+  const { isShort } = useLayout();
+  const editedKind = useStore(useStores().keyboard, ({ editor }) => editor?.kind);
+  const shows = (kind: FormulaKind): boolean => !isShort || (editedKind ?? kind) === kind;
 
   return (
     <Screen
@@ -45,15 +52,19 @@ export function PowerScreen(): ReactNode {
       }
       below={
         <>
-          <OperandFields operands={[base]} />
-          <WholeNumberField
-            name="k"
-            min={-MAX_POWER}
-            max={MAX_POWER}
-            value={k}
-            typed={typed.k}
-            onChange={(text, value) => edit({ params: { k: value, typed: { ...typed, k: text } } })}
-          />
+          {shows('complex') && <OperandFields operands={[base]} />}
+          {shows('constant') && (
+            <WholeNumberField
+              name="k"
+              min={-MAX_POWER}
+              max={MAX_POWER}
+              value={k}
+              typed={typed.k}
+              onChange={(text, value) =>
+                edit({ params: { k: value, typed: { ...typed, k: text } } })
+              }
+            />
+          )}
           <ValuesCard operands={[base]} resultName={powerName(k)} outcome={outcome} style={style} />
           <ResultActions
             working={z && result && !isZero(z) ? () => deMoivre(z, k, result, style) : null}

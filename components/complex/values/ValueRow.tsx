@@ -24,26 +24,26 @@ export function useRowHeight(isResult?: boolean): number {
   return (isResult ? 62 : 36) * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
 }
 
-/** A number in a + bi form and in polar form, each above its decimal. */
-export const ValueRow = memo(function ValueRow({
-  name,
-  color,
-  value,
-  style,
-  isResult,
-}: Props): ReactNode {
-  const height = useRowHeight(isResult);
-  const rect = value && rectForm(value, style);
-  useAnnouncement(isResult && rect ? `${name} is ${phraseText(rect.phrase)}` : null);
+/** Beyond this many characters, the two forms side by side would be too small to read. */
+const LONGEST_PAIR = 26;
+
+function Forms({ value, color, style, isResult }: Props & { value: ComplexValue }): ReactNode {
+  const rect = rectForm(value, style);
+  const polar = polarForm(value, style);
+  const isLong =
+    phraseText([...rect.phrase, ...polar.phrase]).replace(/[ ()]/g, '').length > LONGEST_PAIR;
+  const size = (isResult ? 21 : 17) - (isLong ? 2 : 0);
 
   function show({ phrase, decimal }: Form, testID: string): ReactNode {
+    const look = isResult ? { testID, color } : {};
     return (
       <>
-        {isResult ? (
-          <TypesetPhrase testID={testID} phrase={phrase} size={21} color={color} />
-        ) : (
-          <TypesetPhrase phrase={phrase} size={17} fractions="inline" />
-        )}
+        <TypesetPhrase
+          {...look}
+          phrase={phrase}
+          size={size}
+          fractions={isResult && !isLong ? 'stacked' : 'inline'}
+        />
         {decimal && (
           <TypesetPhrase phrase={decimal} size={isResult ? 14 : 12} color={colors.muted} />
         )}
@@ -52,22 +52,35 @@ export const ValueRow = memo(function ValueRow({
   }
 
   return (
+    <View style={isLong ? styles.oneAboveOther : styles.sideBySide}>
+      <View style={isLong ? styles.line : styles.column}>{show(rect, 'result-rect')}</View>
+      <View style={isLong ? styles.line : [styles.column, styles.atRight]}>
+        {show(polar, 'result-polar')}
+        {isZero(value) && (
+          <Text variant="tiny" color={colors.muted}>
+            no angle
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
+/** A number in a + bi form and in polar form, each with its decimal. */
+export const ValueRow = memo(function ValueRow(props: Props): ReactNode {
+  const { name, color, value, style, isResult } = props;
+  const height = useRowHeight(isResult);
+  useAnnouncement(
+    isResult && value ? `${name} is ${phraseText(rectForm(value, style).phrase)}` : null,
+  );
+
+  return (
     <Row role={isResult ? 'status' : undefined} style={{ height }}>
       <View style={styles.name}>
         <TypesetPhrase phrase={[name]} size={17} color={color} />
       </View>
-      {value && rect ? (
-        <Row style={styles.forms}>
-          <View style={styles.form}>{show(rect, 'result-rect')}</View>
-          <View style={[styles.form, styles.polar]}>
-            {show(polarForm(value, style), 'result-polar')}
-            {isZero(value) && (
-              <Text variant="tiny" color={colors.muted}>
-                no angle
-              </Text>
-            )}
-          </View>
-        </Row>
+      {value ? (
+        <Forms {...props} value={value} />
       ) : (
         <Text variant="caption" color={colors.muted}>
           No value
@@ -78,8 +91,23 @@ export const ValueRow = memo(function ValueRow({
 });
 
 const styles = StyleSheet.create({
-  name: { minWidth: 48 },
-  forms: { flex: 1, height: '100%', justifyContent: 'space-between', gap: space.lg },
-  form: { flexShrink: 1, maxHeight: '100%' },
-  polar: { alignItems: 'flex-end' },
+  name: { minWidth: 50 },
+  sideBySide: {
+    flex: 1,
+    height: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.lg,
+  },
+  column: { flexShrink: 1, maxHeight: '100%' },
+  atRight: { alignItems: 'flex-end' },
+  oneAboveOther: { flex: 1, height: '100%' },
+  line: {
+    height: '50%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.sm,
+  },
 });

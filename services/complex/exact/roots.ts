@@ -1,6 +1,7 @@
 import Fraction from 'fraction.js';
 
 import { collect, flipped, rationalOf, type Surd, surdProduct, term } from './surd';
+import { toNumber } from './toNumber';
 
 const LARGEST_TRIAL_FACTOR = 4000;
 const HIGHEST_INDEX = 64n;
@@ -32,7 +33,7 @@ function sqrtOfRational({ n, d }: Fraction): Surd | null {
   for (const small of [10n, 2n, 3n, 5n]) {
     for (; inside % (small * small) === 0n; inside /= small * small) outside *= small;
   }
-  let radicand = Number(inside);
+  let radicand = toNumber(inside);
   if (!Number.isSafeInteger(radicand)) return null;
   for (let factor = 7; factor <= LARGEST_TRIAL_FACTOR && factor * factor <= radicand; factor += 2) {
     for (; radicand % (factor * factor) === 0; radicand /= factor * factor)

@@ -15,8 +15,8 @@ export type Surd = readonly Term[];
 const MOST_TERMS = 8;
 const LARGEST_RADICAND = 1e9;
 const LARGEST_POWER = 700;
-const LARGEST_LONE_PART = BigInt(`1${'0'.repeat(330)}`);
-const LARGEST_PART_IN_SUM = BigInt(`1${'0'.repeat(40)}`);
+const LARGEST_LONG = BigInt(`1${'0'.repeat(330)}`);
+const LARGEST_SHORT = BigInt(`1${'0'.repeat(32)}`);
 
 export function term(coefficient: Fraction | number, factors: Partial<Term> = {}): Surd {
   const fraction = new Fraction(coefficient);
@@ -43,6 +43,20 @@ export function rationalOf(surd: Surd | null, piPower = 0): Fraction | null {
     : null;
 }
 
+function isShort({ n, d }: Fraction): boolean {
+  return n <= LARGEST_SHORT && d <= LARGEST_SHORT;
+}
+
+/** Long fractions such as 10²⁰⁰/3 and 1 + 10⁻²⁰⁰ take Euclid's algorithm only a few steps. */
+function isQuickToReduce({ n, d }: Fraction): boolean {
+  const remainder = n % d;
+  return (
+    n <= LARGEST_LONG &&
+    d <= LARGEST_LONG &&
+    (remainder <= LARGEST_SHORT || d - remainder <= LARGEST_SHORT)
+  );
+}
+
 export function collect(terms: Surd): Surd | null {
   const unlike: Term[] = [];
   for (const next of terms) {
@@ -51,10 +65,8 @@ export function collect(terms: Surd): Surd | null {
     else unlike[index] = { ...next, coefficient: next.coefficient.add(unlike[index].coefficient) };
   }
   const surd = unlike.filter(({ coefficient }) => coefficient.n !== 0n);
-  const largest = surd.length === 1 ? LARGEST_LONE_PART : LARGEST_PART_IN_SUM;
   const isModest = ({ coefficient, radicand, piPower, ePower }: Term): boolean =>
-    coefficient.n <= largest &&
-    coefficient.d <= largest &&
+    (isShort(coefficient) || (surd.length === 1 && isQuickToReduce(coefficient))) &&
     radicand <= LARGEST_RADICAND &&
     Math.abs(piPower) + Math.abs(ePower) <= LARGEST_POWER;
   return surd.length <= MOST_TERMS && surd.every(isModest) ? surd : null;

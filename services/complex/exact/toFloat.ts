@@ -2,6 +2,7 @@ import { sum } from 'd3-array';
 import { Decimal } from 'decimal.js';
 
 import type { Surd } from './surd';
+import { toNumber } from './toNumber';
 
 const MOST_CANCELLATION = 16;
 const FLOAT_DIGITS = 20;
@@ -14,6 +15,7 @@ function preciseValue(surd: Surd, precision = 2 * FLOAT_DIGITS): Decimal {
     const algebraic = Precise.sqrt(radicand)
       .mul(String(s * n))
       .div(String(d));
+    if (piPower === 0 && ePower === 0) return algebraic;
     return algebraic.mul(Precise.acos(-1).pow(piPower)).mul(Precise.exp(ePower));
   });
   const total = Precise.sum(...terms);
@@ -25,8 +27,8 @@ function preciseValue(surd: Surd, precision = 2 * FLOAT_DIGITS): Decimal {
 /** The nearest float, even where terms all but cancel, as in (√2 − 1)⁴⁰. Only zero gives 0. */
 export function toFloat(surd: Surd): number {
   const terms = surd.map(
-    ({ coefficient, radicand, piPower, ePower }) =>
-      coefficient.valueOf() * Math.sqrt(radicand) * Math.PI ** piPower * Math.exp(ePower),
+    ({ coefficient: { s, n, d }, radicand, piPower, ePower }) =>
+      (toNumber(s * n) / toNumber(d)) * Math.sqrt(radicand) * Math.PI ** piPower * Math.exp(ePower),
   );
   const total = sum(terms);
   const areAllHeld = terms.every((value) => Number.isFinite(value) && value !== 0);

@@ -121,9 +121,9 @@ function inPolarForm({ operator, z1, z2, result }: Calculation, style: Style): W
   return [{ title, chains: [moduli, angles] }, ...turn];
 }
 
-/** The working of a calculation, in a + bi form and then in polar form. */
+/** The working of a calculation, in both forms. The polar one leads if only it is exact. */
 export function workingOf(calculation: Calculation, style: Style): WorkingSection[] {
-  const { operator, z2, result } = calculation;
+  const { operator, z1, z2, result } = calculation;
   const section = (title: string, stepsOf: typeof collecting): WorkingSection => ({
     title,
     isStacked: true,
@@ -140,5 +140,7 @@ export function workingOf(calculation: Calculation, style: Style): WorkingSectio
     operator === 'multiply'
       ? section('Expand, with i² = −1', expanding)
       : section(divisionTitle, rationalising);
-  return [inRectForm, ...inPolarForm(calculation, style)];
+  const isBestInPolar = [z1, z2].some(({ re, im }) => !re.exact || !im.exact) && result.angle.exact;
+  const polar = inPolarForm(calculation, style);
+  return isBestInPolar ? [...polar, inRectForm] : [inRectForm, ...polar];
 }

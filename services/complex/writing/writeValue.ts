@@ -18,6 +18,9 @@ export interface Form {
   decimal: Phrase | null;
 }
 
+/** A long exact part is of no use when the other is rounded. */
+const LONGEST_BESIDE_ROUNDED = 5;
+
 export function hasDecimals(tree: Tree | null): boolean {
   return (
     tree !== null && someNode(tree, (node) => node.type === 'number' && /[.e]/.test(node.digits))
@@ -78,7 +81,10 @@ function marked(tree: Tree): Phrase {
 }
 
 function rectPhrase({ re, im }: ComplexValue, style: Style): Phrase {
-  return marked(sumOf([writeReal(re, style), writeMultiple(im, style)]));
+  const written = (as: Style): Tree => sumOf([writeReal(re, as), writeMultiple(im, as)]);
+  const tree = written(style);
+  const longest = Math.min(style.longest, LONGEST_BESIDE_ROUNDED);
+  return marked(hasRounding(tree) ? written({ ...style, longest }) : tree);
 }
 
 function polarPhrase(z: ComplexValue, style: Style): Phrase {
