@@ -29,7 +29,7 @@ export function polarSpellingOf(tree: Tree | null): PolarSpelling | null {
   return tree && sign && { sign, isInDegrees: someNode(tree, ({ type }) => type === 'degrees') };
 }
 
-const BARE_ANGLE = /(?:∠|cis)\s*\(?\s*([-−–]?\d+(?:[.,]\d+)?)(?=\s*(?:$|[-−–+]|\)(?!\s*°)))/gi;
+const BARE_ANGLE = /(?:[∠<]|cis)\s*\(?\s*([-−–]?\d+(?:[.,]\d+)?)(?=\s*(?:$|[-−–+]|\)(?!\s*°)))/gi;
 
 /** For an angle too large to have been meant in radians: the same text with ° after it. */
 export function degreesSuggestion(typed: string): { label: string; text: string } | null {

@@ -13,6 +13,7 @@ type TokenBody = Meaning | { type: 'number'; digits: string } | { type: Sign } |
 export type Token = TokenBody & { text: string; position: number };
 
 const SIGNS = '+-*/^()|,=°';
+const DEGREES = /^deg(rees?)?/;
 
 /** Names given to a formula, as in "y = …", which add nothing to it. */
 const HEADINGS: Record<FormulaKind, RegExp> = {
@@ -38,9 +39,11 @@ class Tokenizer {
 
   run(): Token[] {
     this.readHeading();
+    if (this.kind === 'complex') this.refuseOrderedPair();
     while (this.rest) {
       if (this.match(/^\s/)) this.index++;
       else if (this.match(/^[\d.]/)) this.readNumber();
+      else if (this.match(DEGREES)) this.emit({ type: '°' }, this.match(DEGREES).length);
       else if (this.match(/^[a-zπ√∛]/)) this.readWord();
       else this.readSign();
     }
@@ -81,6 +84,14 @@ class Tokenizer {
     if (functionOfX && this.kind === 'implicit2d') {
       this.emit({ type: 'symbol', name: 'y' }, functionOfX.length);
     }
+  }
+
+  private refuseOrderedPair(): void {
+    const pair = /^\s*\(\s*(-?\d+),(\d+)\s*\)\s*$/.exec(this.rest);
+    if (!pair) return;
+    const [, first, second] = pair;
+    const readings = `${first}+${second}i or ${first}.${second}`;
+    throw new NotationError(`(${first},${second}) is ambiguous: write ${readings}`, this.position);
   }
 
   private readNumber(): void {
@@ -134,6 +145,7 @@ class Tokenizer {
 
   private readSign(): void {
     const [sign] = this.rest;
+    if (sign === '<' && this.kind === 'complex') return this.emit({ type: '∠' }, 1);
     if (this.match(/^([<>≤≥≠⩽⩾]|!=)/)) {
       throw new NotationError('Inequalities are not plotted', this.position);
     }

@@ -175,7 +175,7 @@ test('each line of working is true', () => {
       const working = workingOf(calculation, style);
       expectTrue(working);
       expectNear(
-        plainValue(working[0].chains[0].steps.at(-1)!),
+        plainValue(working.find(({ isStacked }) => isStacked)!.chains[0].steps.at(-1)!),
         calculation.float,
         1e-3 * calculation.float.abs() + 1e-9,
       );

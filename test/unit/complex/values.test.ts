@@ -67,6 +67,8 @@ test.each([
   ['|3-4j|+arg(i)i', '5 + (π/2)i', '≈5.241 ∠ ≈0.3044'],
   ['log(1000)+asin(1/2)i', '3 + (π/6)i', '≈3.045 ∠ ≈0.1728'],
   ['i^i', '≈0.2079 + 0i', '≈0.2079 ∠ 0'],
+  ['2<60 deg', '1 + √3i', '2 ∠ π/3'],
+  [`${'√'.repeat(120)}(2+i)`, '≈1 + (3.488×10^-37)i', '≈1 ∠ ≈3.488×10^-37'],
   ['2∠1', '≈1.081 + 1.683i', '2 ∠ 1'],
   ['i^(10^30+1)', '0 + i', '1 ∠ π/2'],
   ['1.41421356237', '1.41421356237 + 0i', '1.41421356237 ∠ 0'],
@@ -121,6 +123,12 @@ test.each([
   ['2∠11π/6', undefined],
 ])('%s is offered as %s', (typed, offered) => {
   expect(degreesSuggestion(typed)?.text).toBe(offered);
+});
+
+test('an ordered pair is not taken for a decimal', () => {
+  expect(parseFormula('(3,4)', 'complex').error?.message).toBe(
+    '(3,4) is ambiguous: write 3+4i or 3.4',
+  );
 });
 
 test('whole powers', () => {
