@@ -1,0 +1,51 @@
+import type { CompiledFormula } from '../../formula/evaluation/compile';
+import type { Enclosure } from '../../formula/evaluation/enclosure';
+import { decimalStep, roundToStep } from '../../numbers/round';
+
+/** How far rounding error can move a coordinate. */
+export function blurOf(coordinate: number): number {
+  return 1e-13 * Math.max(Math.abs(coordinate), 1);
+}
+
+/** The strikingly round number within `doubt` of a value, or else the value itself. */
+export function tidied(value: number, doubt: number): number {
+  if (!(doubt > 1e-300)) return value;
+  const round = roundToStep(value, Math.min(100 * decimalStep(doubt), 1));
+  return Math.abs(round - value) <= doubt ? round : value;
+}
+
+/** Bounds on a formula over all the points that rounding cannot tell from this one. */
+export function blurredAt(formula: CompiledFormula, x: number, y = 0): Enclosure {
+  const blur = Math.max(blurOf(x), blurOf(y));
+  return formula.enclose(x - blur, x + blur, y - blur, y + blur);
+}
+
+/** Whether a formula takes the value 0 at a point, and does not just jump or tend to it. */
+export function isZeroAt(formula: CompiledFormula, x: number, y = 0): boolean {
+  const { low, high, unbroken } = blurredAt(formula, x, y);
+  const value = formula(x, y);
+  // Rounding can carry the end of a domain, such as √2 for √(2 − x²), just outside it.
+  if (Number.isNaN(value)) return low <= 0 && high >= 0 && high - low < 0.01;
+  if (!formula.vanishesAt(x, y)) return false;
+  const isDomainEnd = Number.isNaN(formula(x - blurOf(x), y) + formula(x + blurOf(x), y));
+  return unbroken || isDomainEnd || Math.abs(value) < 1e-6;
+}
+
+/** An x that is known to within `doubt`. */
+export interface Place {
+  x: number;
+  doubt: number;
+}
+
+/** The height that curves share at a place, taken from the one that is surest of it. */
+export function heightAt(formulas: CompiledFormula[], { x, doubt }: Place): number {
+  const reach = doubt + blurOf(x);
+  const heights = formulas.map((formula) => {
+    const { low, high } = formula.enclose(x - reach, x + reach);
+    const value = formula(x);
+    return { y: Number.isNaN(value) ? low : value, spread: high - low };
+  });
+  const { y, spread } = heights.reduce((best, next) => (next.spread < best.spread ? next : best));
+  const isAtJump = spread > 0.01 + 100 * doubt;
+  return isAtJump ? y : tidied(y, Math.min(spread, 1e-3));
+}
