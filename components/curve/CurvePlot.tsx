@@ -1,64 +1,77 @@
-import { memo, type ReactNode, useMemo, useState } from 'react';
+import { memo, type ReactNode, useMemo } from 'react';
 
 import type { CurveKind } from '@/services/expression/plots';
-import type { CompiledFormula } from '@/services/formula/evaluation/compile';
 import { CURVE_GEOMETRY } from '@/services/geometry/curve/kinds';
-import { type Reading, TAP_REACH } from '@/services/geometry/curve/reading';
-import { nearestOnPolylines } from '@/services/geometry/polylines';
-import type { Point, Viewport } from '@/services/geometry/types';
-import { toPixels } from '@/services/geometry/viewport';
+import type { Reading } from '@/services/geometry/curve/reading';
+import { readTap } from '@/services/geometry/curve/readTap';
+import type { Viewport } from '@/services/geometry/types';
 
 import { Callout } from '../plot2d/Callout';
 import { Curve } from '../plot2d/Curve';
 import { Plot2D } from '../plot2d/Plot2D';
-import { Ring } from '../plot2d/Ring';
 import { usePlotView } from '../plot2d/usePlotView';
 import { PlotNotice } from '../ui/PlotNotice';
-import { colors } from '../ui/theme';
+import { CurveNames } from './CurveNames';
 import { curveNotice } from './curveNotice';
+import type { PlottedCurve } from './plottedCurve';
+import { PointMarks } from './PointMarks';
+import { useFit } from './useFit';
 
 interface Props {
   description: string;
   kind: CurveKind;
-  formula: CompiledFormula | null;
+  /** Memoise it: a new array is traced anew. */
+  curves: PlottedCurve[];
+  /** Points to ring. */
+  marks?: Reading[];
+  selected: Reading | null;
   viewport: Viewport;
+  onSelect(reading: Reading | null): void;
   onViewportChange(viewport: Viewport): void;
-  onFit(): void;
 }
 
+/** Curves of one kind, to pan, pinch and tap. */
 export const CurvePlot = memo(function CurvePlot(props: Props): ReactNode {
-  const { description, kind, formula, viewport, onViewportChange, onFit } = props;
-  const view = usePlotView(viewport, onViewportChange);
+  const { description, kind, curves, marks = [], selected, onSelect, onViewportChange } = props;
+  const view = usePlotView(props.viewport, onViewportChange);
   const { frame, isMoving } = view;
-  const { trace, read } = CURVE_GEOMETRY[kind];
-  const traced = useMemo(() => formula && frame && trace(formula, frame), [trace, formula, frame]);
-  const [tapped, setTapped] = useState<{ formula: CompiledFormula; reading: Reading | null }>();
-  const reading = tapped?.formula === formula ? tapped.reading : null;
-  const isDrawn = formula && frame && traced;
-  const notice = isDrawn && !isMoving && curveNotice(kind, formula, traced, frame.bounds, onFit);
-
-  function onTap(at: Point): void {
-    if (!isDrawn) return;
-    const { point, pixels } = nearestOnPolylines(traced.polylines, at, frame);
-    setTapped({ formula, reading: pixels <= TAP_REACH ? read(formula, point, frame) : null });
-  }
+  const geometry = CURVE_GEOMETRY[kind];
+  const fit = useFit(kind, onViewportChange);
+  const traced = useMemo(
+    () =>
+      frame ? curves.map((curve) => ({ ...curve, ...geometry.trace(curve.formula, frame) })) : [],
+    [geometry, curves, frame],
+  );
+  const ink = useMemo(() => traced.flatMap(({ polylines }) => polylines), [traced]);
+  const notice =
+    frame &&
+    !isMoving &&
+    traced.map((curve) => curveNotice(kind, curve, frame.bounds, () => fit([curve]))).find(Boolean);
 
   return (
     <>
       <Plot2D
         view={view}
         description={description}
-        ink={traced?.polylines}
-        onTap={onTap}
+        ink={ink}
+        onTap={(at, tapped) =>
+          onSelect(readTap(at, { geometry, curves: traced, marks, frame: tapped }))
+        }
         labels={
-          frame && reading && <Ring at={toPixels(frame, reading.point)} color={colors.lime} />
+          frame && (
+            <>
+              {!isMoving && <CurveNames curves={traced} frame={frame} />}
+              <PointMarks marks={marks} selected={selected} frame={frame} />
+            </>
+          )
         }
       >
-        {isDrawn && (
-          <Curve testID="curve-a" polylines={traced.polylines} frame={frame} color={colors.cyan} />
-        )}
+        {frame &&
+          traced.map(({ testID, polylines, color }) => (
+            <Curve key={testID} testID={testID} polylines={polylines} frame={frame} color={color} />
+          ))}
       </Plot2D>
-      {frame && reading && <Callout frame={frame} {...reading} />}
+      {frame && selected && <Callout frame={frame} {...selected} />}
       {notice && <PlotNotice {...notice} />}
     </>
   );

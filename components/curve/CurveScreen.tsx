@@ -1,26 +1,27 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { describeGraph } from '@/services/expression/describe';
 import type { CurveKind } from '@/services/expression/plots';
 import { isImplicitEquation, whatIsNeeded } from '@/services/formula/parse';
-import { DEFAULT_VIEWPORT } from '@/services/geometry/limits';
 import { useExpression, useStores, useViewSetting } from '@/stores/hooks';
 
-import { DomainButton } from '../domain/DomainButton';
-import { WindowSheet } from '../domain/WindowSheet';
 import { SaveButton } from '../favorites/SaveButton';
 import { ExampleCard, ExampleChips } from '../formula/Examples';
 import { PlotField } from '../formula/PlotField';
 import { useParsed, useSettled } from '../formula/useFormula';
 import { ToolButton } from '../navigation/ToolButton';
 import { useOpenPlot } from '../navigation/useOpenPlot';
-import { ActionBar, ActionButton } from '../ui/ActionBar';
+import { ActionBar } from '../ui/ActionBar';
 import { Screen } from '../ui/Screen';
 import { type Segment, Segmented } from '../ui/Segmented';
+import { colors } from '../ui/theme';
+import { useLayout } from '../ui/useLayout';
 import { useSize } from '../ui/useSize';
 import { CurvePlot } from './CurvePlot';
-import { useFit } from './useFit';
+import { LandmarksCard } from './LandmarksCard';
+import { useSelection } from './useSelection';
+import { WindowActions } from './WindowActions';
 
 const KINDS: Segment<CurveKind>[] = [
   { value: 'explicit2d', label: 'Explicit' },
@@ -30,6 +31,7 @@ const KINDS: Segment<CurveKind>[] = [
 export function CurveScreen(): ReactNode {
   const closeKeyboard = useStores().keyboard.getState().close;
   const openPlot = useOpenPlot();
+  const { isWide } = useLayout();
   const [kind, setKind] = useViewSetting('curveKind');
   const [viewport, setViewport] = useViewSetting('viewport');
   const [stored, edit] = useExpression(kind);
@@ -38,7 +40,12 @@ export function CurveScreen(): ReactNode {
   const source = useSettled(stored.source);
   const formula = useParsed(source, kind);
   const needs = whatIsNeeded(formula);
-  const fit = useFit(kind, formula, setViewport);
+  const { compiled } = formula;
+  const curves = useMemo(
+    () => (compiled ? [{ formula: compiled, color: colors.cyan, testID: 'curve-a' }] : []),
+    [compiled],
+  );
+  const [selected, select] = useSelection(curves);
 
   function switchTo(next: CurveKind): void {
     closeKeyboard();
@@ -69,10 +76,11 @@ export function CurveScreen(): ReactNode {
           <CurvePlot
             description={describeGraph(kind, needs ? '' : source)}
             kind={kind}
-            formula={formula.compiled}
+            curves={curves}
+            selected={selected}
             viewport={viewport}
             onViewportChange={setViewport}
-            onFit={fit}
+            onSelect={select}
           />
           {source.trim() === '' && <ExampleChips kind={kind} />}
         </View>
@@ -84,24 +92,26 @@ export function CurveScreen(): ReactNode {
             {kind === 'explicit2d' && (
               <ToolButton tool="revolve" expression={expression} needs={needs} />
             )}
-            <DomainButton
-              sheet={(onClose) => (
-                <WindowSheet
-                  viewport={viewport}
-                  size={plotSize}
-                  onApply={setViewport}
-                  onClose={onClose}
-                />
-              )}
-            />
-            <SaveButton isInBar plot={{ expression, compareWith: null }} needs={needs} />
-            <ActionButton icon="fit-to-screen-outline" label="Fit" onPress={fit} />
-            <ActionButton
-              icon="restore"
-              label="Reset view"
-              onPress={() => setViewport(DEFAULT_VIEWPORT)}
-            />
+            <WindowActions
+              kind={kind}
+              curves={curves}
+              needs={needs}
+              viewport={viewport}
+              plotSize={plotSize}
+              onChange={setViewport}
+            >
+              <SaveButton isInBar plot={{ expression, compareWith: null }} needs={needs} />
+            </WindowActions>
           </ActionBar>
+          {isWide && kind === 'explicit2d' && compiled && (
+            <LandmarksCard
+              formula={compiled}
+              viewport={viewport}
+              plotSize={plotSize}
+              selected={selected}
+              onSelect={select}
+            />
+          )}
           <ExampleCard kind={kind} />
         </>
       }

@@ -5,6 +5,7 @@ import { traceContour } from '../contour/traceContour';
 import { FULL_DETAIL } from '../detail';
 import { evenSteps } from '../lattice';
 import { isGap, MAX_SPAN } from '../limits';
+import { SURVEY } from '../points/stations';
 import { pointsOf } from '../polylines';
 import { bulkOf } from '../spread';
 import { tidyBounds } from '../ticks';
@@ -14,8 +15,6 @@ import { boundsAbout, boundsAround, centreOf, spansOf, withinLimits } from '../v
 const ROOM = 1.4;
 const PLAIN_SPAN = 10;
 const MOST_FEATURES = 9;
-/** Places to look for features: close together near the origin, and out to about ±10⁵. */
-const SURVEY = Float64Array.from(range(-1500, 1501), (step) => Math.sinh(step / 100) / 16);
 
 function viewportOf(bounds: Bounds): Viewport {
   const fitted = withinLimits(tidyBounds(withinLimits(bounds)));
@@ -91,4 +90,17 @@ export function fitImplicit(formula: CompiledFormula): Viewport | null {
     nearestPart ??= boundsAbout(centreOf(found), spansOf(bounds));
   }
   return nearestPart && viewportOf(nearestPart);
+}
+
+/** A viewport that shows all of these, or the first alone if they are too far apart. */
+export function fitAll(viewports: Viewport[]): Viewport | null {
+  if (viewports.length < 2) return viewports[0] ?? null;
+  const bounds = boundsAround(
+    viewports.flatMap(({ xMin, xMax, yMin, yMax }) => [
+      { x: xMin, y: yMin },
+      { x: xMax, y: yMax },
+    ]),
+  );
+  const { x, y } = spansOf(bounds);
+  return Math.max(x, y) > MAX_SPAN ? viewports[0] : viewportOf(bounds);
 }

@@ -2,6 +2,8 @@ import type { CompiledFormula } from '../../formula/evaluation/compile';
 import { type Contour, traceContour } from '../contour/traceContour';
 import { type Remnant, remnantOf } from '../coverage';
 import { evenSteps, sampleLattice } from '../lattice';
+import { findLandmarks } from '../points/landmarks';
+import type { PointSet } from '../points/pointSet';
 import { alongX } from '../profile';
 import type { Bounds, Frame, Point, Viewport } from '../types';
 import { fitExplicit, fitImplicit } from './fit';
@@ -12,6 +14,7 @@ import { sampleCurve } from './sampleCurve';
 export interface CurveGeometry {
   trace(formula: CompiledFormula, frame: Frame): Contour;
   read(formula: CompiledFormula, near: Point, frame: Frame): Reading | null;
+  landmarks?(formula: CompiledFormula, frame: Frame): PointSet;
   fit(formula: CompiledFormula): Viewport | null;
   remnant(formula: CompiledFormula, bounds: Bounds): Remnant | null;
 }
@@ -23,6 +26,7 @@ export const CURVE_GEOMETRY: Record<'explicit2d' | 'implicit2d', CurveGeometry> 
       isEverywhere: false,
     }),
     read: readExplicit,
+    landmarks: findLandmarks,
     fit: fitExplicit,
     remnant: (formula, { xMin, xMax }) =>
       remnantOf(sampleLattice(formula, evenSteps(xMin, xMax, 499), Float64Array.of(0))),

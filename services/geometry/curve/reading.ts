@@ -16,9 +16,6 @@ export interface Reading {
   name?: string;
 }
 
-/** How near a tap must be to a curve, in pixels. */
-export const TAP_REACH = 28;
-
 /** How far a reading may move along the curve to get a round coordinate, in pixels. */
 const MOST_SLIP = 12;
 

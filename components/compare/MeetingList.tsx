@@ -1,0 +1,60 @@
+import { memo, type ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import type { Reading } from '@/services/geometry/curve/reading';
+
+import { PointButton } from '../curve/PointButton';
+import { Row } from '../ui/Row';
+import { Text } from '../ui/Text';
+import { colors, TOUCH_TARGET } from '../ui/theme';
+import { useAnnouncement } from '../ui/useAnnouncement';
+import { useLayout } from '../ui/useLayout';
+
+interface Props {
+  summary: string;
+  readings?: Reading[];
+  selected: Reading | null;
+  onSelect(reading: Reading | null): void;
+}
+
+const MOST_SPOKEN = 4;
+
+/** Where the curves meet. Under a plot it keeps to one line, so that the plot holds still. */
+export const MeetingList = memo(function MeetingList(props: Props): ReactNode {
+  const { summary, readings = [], ...selection } = props;
+  const { isWide } = useLayout();
+  const spoken = readings.length > MOST_SPOKEN ? [] : readings.map(({ text }) => text);
+  useAnnouncement([summary, ...spoken].join(' '));
+
+  const line = (
+    <Row wraps={isWide} style={styles.line}>
+      <Text
+        role="status"
+        variant="label"
+        color={colors.muted}
+        style={isWide ? styles.heading : styles.lead}
+      >
+        {summary}
+      </Text>
+      {readings.map((reading) => (
+        <PointButton key={reading.text} reading={reading} {...selection} />
+      ))}
+    </Row>
+  );
+  if (isWide || readings.length === 0) return line;
+  return (
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="always"
+      showsHorizontalScrollIndicator={false}
+    >
+      {line}
+    </ScrollView>
+  );
+});
+
+const styles = StyleSheet.create({
+  line: { minHeight: TOUCH_TARGET, alignContent: 'center' },
+  heading: { width: '100%' },
+  lead: { flexShrink: 1 },
+});
