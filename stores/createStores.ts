@@ -4,6 +4,8 @@ import { favoritesFormat, viewStateFormat, workspaceFormat } from '@/services/st
 import type { KeyValueStorage } from '@/services/storage/KeyValueStorage';
 import { StoredValue } from '@/services/storage/StoredValue';
 
+import { createAutosave } from './autosave';
+import { createFavoriteActions, type FavoriteActions } from './favoriteActions';
 import { createFavoritesStore, type FavoritesStore } from './favoritesStore';
 import { createInteractionStore, type InteractionStore } from './interactionStore';
 import { createKeyboardStore, type KeyboardStore } from './keyboardStore';
@@ -16,55 +18,63 @@ export interface Stores {
   workspace: StoreApi<WorkspaceStore>;
   view: StoreApi<ViewStore>;
   favorites: StoreApi<FavoritesStore>;
+  favoriteActions: FavoriteActions;
   keyboard: StoreApi<KeyboardStore>;
   interaction: StoreApi<InteractionStore>;
   toasts: StoreApi<ToastStore>;
   /** Resolves once storage has been read. */
   loaded: Promise<unknown>;
-  /** Writes every unsaved change now. Resolves to whether all of them are stored. */
-  flush(): Promise<boolean>;
+  /** Writes every unsaved change now, then takes in favorites stored from elsewhere. */
+  flush(): Promise<void>;
 }
-
-const SETTLE_MS = 300;
 
 export function createStores(storage: KeyValueStorage): Stores {
   const workspace = createWorkspaceStore();
   const view = createViewStore();
   const favorites = createFavoritesStore();
-  const keyboard = createKeyboardStore();
-  const interaction = createInteractionStore();
   const toasts = createToastStore();
-  let isFailing = false;
+  const toast = toasts.getState().show;
 
-  function warn(message: string): void {
-    toasts.getState().show({ message, isError: true });
-  }
+  const warning = (message: string) => () => toast({ message, isError: true });
+  const onFailedWrite = warning('Could not save');
+  const onFailedRead = warning('Saved data could not be read. It has been left as it was.');
+  const onKeptAside = warning('Some saved data could not be read. A copy of it has been kept.');
 
-  function onKeptAside(): void {
-    warn('Some saved data could not be read. A copy of it has been kept.');
-  }
-
-  async function onWrite(succeeded: boolean): Promise<void> {
-    if (!succeeded && !isFailing) warn('Could not save');
-    // Storage works again, so what failed before goes in too.
-    isFailing = !succeeded || (isFailing && !(await flush()));
-  }
-
-  const whenSettled = { settleMs: SETTLE_MS, onWrite };
-  const persisted = [
-    persist(workspace, new StoredValue(storage, workspaceFormat, onKeptAside), whenSettled),
-    persist(view, new StoredValue(storage, viewStateFormat, onKeptAside), whenSettled),
-    persist(favorites, new StoredValue(storage, favoritesFormat, onKeptAside), {
-      settleMs: 0,
-      onWrite,
-    }),
+  const favoritesKey = persist(favorites, new StoredValue(storage, favoritesFormat, onKeptAside));
+  const keys = [
+    persist(workspace, new StoredValue(storage, workspaceFormat, onKeptAside)),
+    persist(view, new StoredValue(storage, viewStateFormat, onKeptAside)),
+    favoritesKey,
   ];
+  const autosave = createAutosave(keys, onFailedWrite);
 
-  async function flush(): Promise<boolean> {
-    const outcomes = await Promise.all(persisted.map((each) => each.flush()));
-    return outcomes.every(Boolean);
+  async function load(): Promise<void> {
+    const outcomes = await Promise.all(keys.map(autosave.read));
+    if (outcomes.includes(false)) onFailedRead();
   }
 
-  const loaded = Promise.all(persisted.map((each) => each.loaded));
-  return { workspace, view, favorites, keyboard, interaction, toasts, loaded, flush };
+  // Only favorites are read again: a second browser tab must not change the plot in this one.
+  const refresh = (): Promise<boolean> => autosave.read(favoritesKey);
+
+  async function commit(): Promise<boolean> {
+    const hasFailed = (await autosave.write()).includes(favoritesKey);
+    // What the user asked for gets an answer, even in a run of failures.
+    if (hasFailed) onFailedWrite();
+    return !hasFailed;
+  }
+
+  return {
+    workspace,
+    view,
+    favorites,
+    favoriteActions: createFavoriteActions(favorites, toast, { refresh, commit }),
+    keyboard: createKeyboardStore(),
+    interaction: createInteractionStore(),
+    toasts,
+    loaded: load(),
+    async flush() {
+      await autosave.write();
+      await refresh();
+    },
+  };
 }

@@ -1,67 +1,52 @@
-import type { StoreApi } from 'zustand';
+import { shallow } from 'zustand/shallow';
 
-import type { Entries } from '@/services/storage/format';
-import { applyChanges } from '@/services/storage/merge';
+import type { Entries } from '@/services/storage/merge';
 import type { StoredValue } from '@/services/storage/StoredValue';
 
+/** Ties one store to one storage key. Calls must not overlap, and resolve to whether they worked. */
 export interface Persistence {
-  /** Resolves once the store holds what was stored. */
-  loaded: Promise<void>;
-  /** Writes any unsaved change now, after earlier writes. Resolves to whether all is stored. */
-  flush(): Promise<boolean>;
+  /** Brings what storage holds into the store, under any unsaved changes. */
+  read(): Promise<boolean>;
+  /** Writes the store's unsaved changes, if it has any. */
+  write(): Promise<boolean>;
+  subscribe(onChange: () => void): void;
 }
 
-interface Options {
-  /** How long changes must pause before they are written. */
-  settleMs: number;
-  onWrite(succeeded: boolean): void;
+interface DataStore<Data> {
+  getState(): { data: Data };
+  setState(state: { data: Data }): void;
+  subscribe(onChange: () => void): void;
 }
 
-/**
- * Keeps a store's `data` in storage. Only the entries changed here are written over what storage
- * holds, so entries that this run has not seen survive, and join the store.
- */
+function succeeds(attempt: Promise<void>): Promise<boolean> {
+  return attempt.then(
+    () => true,
+    () => false,
+  );
+}
+
+/** Only the entries changed here are written, so those that this run has not seen survive. */
 export function persist<Data extends Entries>(
-  store: Pick<StoreApi<{ data: Data }>, 'getState' | 'subscribe'> & {
-    setState(state: { data: Data }): void;
-  },
+  store: DataStore<Data>,
   stored: StoredValue<Data>,
-  { settleMs, onWrite }: Options,
 ): Persistence {
   let saved = store.getState().data;
-  let timer: ReturnType<typeof setTimeout> | undefined;
 
-  function adopt(fromStorage: Data, dataWhenAsked: Data): void {
+  async function read(): Promise<boolean> {
+    const wasRead = await succeeds(stored.read());
     const { data } = store.getState();
-    saved = fromStorage;
-    store.setState({
-      data: data === dataWhenAsked ? saved : applyChanges(dataWhenAsked, data, saved),
-    });
+    const merged = stored.format.merge(saved, data, stored.data);
+    saved = stored.data;
+    if (!shallow(merged, data)) store.setState({ data: merged });
+    return wasRead;
   }
 
   async function write(): Promise<boolean> {
     const { data } = store.getState();
-    if (data === saved) return true;
-    const written = await stored
-      .update((theirs) => applyChanges(saved, data, theirs))
-      .catch(() => null);
-    if (written) adopt(written, data);
-    onWrite(written !== null);
-    return written !== null;
+    const isStored = shallow(saved, data) || (await succeeds(stored.write(saved, data)));
+    if (isStored) saved = data;
+    return isStored;
   }
 
-  const loaded = stored.load().then((data) => adopt(data, saved));
-  let lastWrite = loaded.then(() => true);
-
-  function flush(): Promise<boolean> {
-    clearTimeout(timer);
-    lastWrite = lastWrite.then(write);
-    return lastWrite;
-  }
-
-  store.subscribe(({ data }) => {
-    clearTimeout(timer);
-    if (data !== saved) timer = setTimeout(flush, settleMs);
-  });
-  return { loaded, flush };
+  return { read, write, subscribe: store.subscribe };
 }

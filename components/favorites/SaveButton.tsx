@@ -1,14 +1,14 @@
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useCallback, useState } from 'react';
 
-import { describePlot } from '@/services/expression/describe';
+import { isSamePlot } from '@/services/expression/equality';
 import type { Plot } from '@/services/expression/expression';
-import { MAX_FAVORITES } from '@/services/favorites/favorite';
-import { shortened } from '@/services/favorites/names';
-import { useStores, useToast } from '@/stores/hooks';
+import { useToast } from '@/stores/hooks';
 
 import { ActionButton } from '../ui/ActionBar';
 import { IconButton } from '../ui/IconButton';
-import { NameSheet } from './NameSheet';
+import { colors } from '../ui/theme';
+import { SaveSheet } from './SaveSheet';
+import { useFavorites } from './useFavorites';
 
 interface Props {
   plot: Plot;
@@ -18,40 +18,32 @@ interface Props {
   isInBar?: boolean;
 }
 
-/** The ☆ of a plot. */
+// The plot changes on every frame of a drag, and the star seldom does.
+const CaptionedStar = memo(ActionButton);
+const LoneStar = memo(IconButton);
+
+/** The ☆ of a plot, filled while that very plot is among the favorites. */
 export function SaveButton({ plot, needs, isInBar }: Props): ReactNode {
-  const { favorites, flush } = useStores();
   const toast = useToast();
-  const [isNaming, setIsNaming] = useState(false);
-  const Star = isInBar ? ActionButton : IconButton;
+  const [isAsking, setIsAsking] = useState(false);
+  const saved = useFavorites().find((favorite) => isSamePlot(favorite, plot));
+  const Star = isInBar ? CaptionedStar : LoneStar;
 
-  function ask(): void {
+  const ask = useCallback(() => {
     if (needs) toast({ message: needs });
-    else setIsNaming(true);
-  }
-
-  async function save(name: string): Promise<void> {
-    const favorite = favorites.getState().add(name, plot);
-    if (!favorite) {
-      toast({
-        message: `Favorites are full at ${MAX_FAVORITES}. Delete one to make room.`,
-        isError: true,
-      });
-    } else if (await flush()) {
-      toast({ message: 'Saved to Favorites' });
-    }
-  }
+    else setIsAsking(true);
+  }, [needs, toast]);
 
   return (
     <>
-      <Star icon="star-outline" label="Save" onPress={ask} />
-      {isNaming && (
-        <NameSheet
-          title="Name this favorite"
-          initialName={shortened(describePlot(plot))}
-          onSave={save}
-          onClose={() => setIsNaming(false)}
-        />
+      <Star
+        icon={saved ? 'star' : 'star-outline'}
+        color={saved ? colors.amber : colors.text}
+        label="Save"
+        onPress={ask}
+      />
+      {isAsking && (
+        <SaveSheet plot={plot} savedAs={saved?.name} onClose={() => setIsAsking(false)} />
       )}
     </>
   );

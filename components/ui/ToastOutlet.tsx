@@ -22,10 +22,10 @@ function ToastRow({ id, message, isError, action }: Toast): ReactNode {
   }
 
   return (
-    <Row role="alert" style={styles.toast}>
+    <Row role="alert" style={[styles.toast, action ? styles.offer : styles.notice]}>
       <Row style={styles.words}>
         {isError && <Icon name="alert-circle-outline" color={colors.red} size={20} />}
-        <Text variant="label" style={styles.message}>
+        <Text variant="label" numberOfLines={action && 1} style={styles.message}>
           {message}
         </Text>
       </Row>
@@ -52,7 +52,7 @@ export function ToastOutlet({ edge }: { edge: 'top' | 'bottom' }): ReactNode {
 
   if (outlets[outlets.length - 1] !== id) return null;
   return (
-    <View style={[styles.outlet, { [edge]: space.sm }]}>
+    <View style={[styles.outlet, styles[edge]]}>
       {toasts.map((toast) => (
         <ToastRow key={toast.id} {...toast} />
       ))}
@@ -69,6 +69,9 @@ const styles = StyleSheet.create({
     gap: space.xs,
     pointerEvents: 'box-none',
   },
+  // The oldest is farthest from the edge, so that no Undo moves under a finger when it goes.
+  top: { top: space.sm, flexDirection: 'column-reverse' },
+  bottom: { bottom: space.sm },
   toast: {
     maxWidth: '100%',
     minHeight: TOUCH_TARGET,
@@ -77,14 +80,12 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.axis,
     backgroundColor: colors.raised,
-    pointerEvents: 'box-none',
+    boxShadow: `0 4px 16px ${colors.scrim}`,
   },
-  words: {
-    flexShrink: 1,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.sm,
-    pointerEvents: 'none',
-  },
+  notice: { pointerEvents: 'none' },
+  // Offers share a width, so that their buttons line up, and catch a tap that just misses one.
+  offer: { width: 360, justifyContent: 'space-between' },
+  words: { flexShrink: 1, paddingHorizontal: space.lg, paddingVertical: space.sm },
   message: { flexShrink: 1 },
   action: {
     minHeight: TOUCH_TARGET,

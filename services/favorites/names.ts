@@ -1,27 +1,55 @@
-export const MAX_NAME_LENGTH = 40;
+import { collectGraphemes, countGraphemes } from 'unicode-segmenter/grapheme';
 
-export function cleanName(typed: string): string {
-  return typed.normalize('NFC').replace(/\s+/g, ' ').trim();
+import type { Favorite, FavoritesById } from './favorite';
+
+/** In characters as a reader counts them: a flag, or a letter with its accents, is one. */
+const MAX_NAME_LENGTH = 40;
+
+/** Room for 40 of the longest emoji, but not for accents piled up without end. */
+const MAX_CODE_UNITS = 16 * MAX_NAME_LENGTH;
+
+const VISIBLE = /[^\s\p{Default_Ignorable_Code_Point}]/u;
+
+function cleanName(typed: string): string {
+  return typed
+    .normalize('NFC')
+    .replace(/[\u200B\uFEFF]/g, '')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim();
 }
 
-export function shortened(name: string, length = MAX_NAME_LENGTH): string {
-  return [...name].slice(0, length).join('').trimEnd();
+function shortened(name: string, length: number): string {
+  return collectGraphemes(name).slice(0, length).join('').trimEnd();
+}
+
+/** Any text as a name. A cut is marked, since part of a formula reads as another formula. */
+export function asName(text: string): string {
+  const name = cleanName(text);
+  return countGraphemes(name) > MAX_NAME_LENGTH ? `${shortened(name, MAX_NAME_LENGTH - 1)}…` : name;
 }
 
 /** Why the text cannot be a name, or null if it can. */
 export function nameError(typed: string): string | null {
-  const { length } = [...cleanName(typed)];
-  if (length === 0) return 'Type a name';
-  return length > MAX_NAME_LENGTH ? `A name can have at most ${MAX_NAME_LENGTH} characters` : null;
+  const name = cleanName(typed);
+  if (!VISIBLE.test(name)) return 'Type a name';
+  const isTooLong = name.length > MAX_CODE_UNITS || countGraphemes(name) > MAX_NAME_LENGTH;
+  return isTooLong ? `A name can have at most ${MAX_NAME_LENGTH} characters` : null;
 }
 
 /** The name, with " (2)", " (3)" and so on if it is taken. */
 export function uniqueName(typed: string, taken: Set<string>): string {
   const name = cleanName(typed);
-  let unique = shortened(name);
+  let unique = name;
   for (let copy = 2; taken.has(unique); copy++) {
     const suffix = ` (${copy})`;
     unique = shortened(name, MAX_NAME_LENGTH - suffix.length) + suffix;
   }
   return unique;
+}
+
+/** The list with one favorite added or replaced, under a name that no other has. */
+export function withFavorite(favorites: FavoritesById, favorite: Favorite): FavoritesById {
+  const others = Object.values(favorites).filter(({ id }) => id !== favorite.id);
+  const name = uniqueName(favorite.name, new Set(others.map((other) => other.name)));
+  return { ...favorites, [favorite.id]: { ...favorite, name } };
 }

@@ -1,48 +1,46 @@
-import { decode, encode, type Entries, type StoredFormat } from './format';
+import { decode, encode, type StoredFormat } from './format';
 import type { KeyValueStorage } from './KeyValueStorage';
+import type { Entries } from './merge';
 
-/** The value under one storage key. It never overwrites text that it has not read or kept aside. */
+/**
+ * The value under one storage key. It never overwrites text that it has not read or kept aside.
+ * Calls must not overlap.
+ */
 export class StoredValue<Data extends Entries> {
+  readonly format: StoredFormat<Data>;
+  /** What storage held when it was last read or written, with defaults for the rest. */
+  data: Data;
   private readonly storage: KeyValueStorage;
-  private readonly format: StoredFormat<Data>;
   private readonly onKeptAside: () => void;
-  private known: { text: string | null; data: Data };
+  /** The last text seen that may be overwritten. */
+  private text: string | null = null;
 
   constructor(storage: KeyValueStorage, format: StoredFormat<Data>, onKeptAside: () => void) {
     this.storage = storage;
     this.format = format;
     this.onKeptAside = onKeptAside;
-    this.known = { text: null, data: format.defaults };
+    this.data = format.defaults;
   }
 
-  /** What can be read, with defaults for the rest. Never rejects. */
-  async load(): Promise<Data> {
-    let text: string | null = null;
-    try {
-      text = await this.storage.getItem(this.format.key);
-      return await this.takeIn(text);
-    } catch {
-      // Nothing is lost by going on: an update reads again before it writes.
-      return decode(this.format, text).data;
-    }
+  /** Brings `data` up to date. Rejects if storage does, though `data` has what could be read. */
+  async read(): Promise<void> {
+    const text = await this.storage.getItem(this.format.key);
+    if (text === null || text === this.text) return;
+    const { readable, isWhole } = decode(this.format, text);
+    // Damage is no deletion, so entries known from before it stay.
+    this.data = { ...(isWhole ? this.format.defaults : this.data), ...readable };
+    if (!isWhole) await this.keepAside(text);
+    this.text = text;
   }
 
-  /** Stores and returns `change` of what storage holds now. Calls must not overlap. */
-  async update(change: (stored: Data) => Data): Promise<Data> {
-    const data = change(await this.takeIn(await this.storage.getItem(this.format.key)));
+  /** Adds what changed between `before` and `after` to what storage holds now. */
+  async write(before: Data, after: Data): Promise<void> {
+    await this.read();
+    const data = this.format.merge(before, after, this.data);
     const text = encode(this.format, data);
     await this.storage.setItem(this.format.key, text);
-    this.known = { text, data };
-    return data;
-  }
-
-  private async takeIn(text: string | null): Promise<Data> {
-    if (text === null || text === this.known.text) return this.known.data;
-    const { data, isWhole } = decode(this.format, text);
-    if (!isWhole) await this.keepAside(text);
-    // Damage is no deletion, so entries known from before it stay.
-    this.known = { text, data: isWhole ? data : { ...this.known.data, ...data } };
-    return this.known.data;
+    this.data = data;
+    this.text = text;
   }
 
   private async keepAside(text: string): Promise<void> {

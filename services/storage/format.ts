@@ -1,15 +1,19 @@
 import * as v from 'valibot';
 
-export const FORMAT_VERSION = 1;
+import { applyChanges, type Entries } from './merge';
 
-/** Stored data is a set of named entries, each of which is read, changed and merged on its own. */
-export type Entries = Record<string, unknown>;
+const FORMAT_VERSION = 1;
+
+/** Far beyond any usable field or name. A huge paste, stored whole, would use up the storage. */
+const LONGEST_STORED_TEXT = 2000;
 
 export interface Decoded<Data> {
-  data: Data;
-  /** False if the text held anything that `data` leaves out. */
+  readable: Partial<Data>;
+  /** False if the text held anything that `readable` leaves out. */
   isWhole: boolean;
 }
+
+export const UNREADABLE = { readable: {}, isWhole: false };
 
 /** How the value under one storage key is laid out. */
 export interface StoredFormat<Data extends Entries> {
@@ -17,6 +21,8 @@ export interface StoredFormat<Data extends Entries> {
   defaults: Data;
   fromJson(json: unknown): Decoded<Data>;
   toJson(data: Data): unknown;
+  /** `onto`, with what changed between `before` and `after`. */
+  merge(before: Data, after: Data, onto: Data): Data;
 }
 
 const EnvelopeSchema = v.pipe(
@@ -27,16 +33,16 @@ const EnvelopeSchema = v.pipe(
 
 export function decode<Data extends Entries>(
   format: StoredFormat<Data>,
-  text: string | null,
+  text: string,
 ): Decoded<Data> {
-  if (text === null) return { data: format.defaults, isWhole: true };
   const envelope = v.safeParse(EnvelopeSchema, text);
-  if (!envelope.success) return { data: format.defaults, isWhole: false };
-  return format.fromJson(envelope.output.data);
+  return envelope.success ? format.fromJson(envelope.output.data) : UNREADABLE;
 }
 
 export function encode<Data extends Entries>(format: StoredFormat<Data>, data: Data): string {
-  return JSON.stringify({ version: FORMAT_VERSION, data: format.toJson(data) });
+  return JSON.stringify({ version: FORMAT_VERSION, data: format.toJson(data) }, (_name, value) =>
+    typeof value === 'string' ? value.slice(0, LONGEST_STORED_TEXT) : value,
+  );
 }
 
 /** A format for an object with fixed fields, where a bad field falls back to its default alone. */
@@ -46,13 +52,13 @@ export function fieldsFormat<Data extends Entries>(
   schemaOf: (field: keyof Data & string) => v.GenericSchema,
 ): StoredFormat<Data> {
   function fromJson(json: unknown): Decoded<Data> {
-    if (!v.is(v.looseObject({}), json)) return { data: defaults, isWhole: false };
-    const readable = Object.keys(defaults).flatMap((field) => {
+    if (!v.is(v.looseObject({}), json)) return UNREADABLE;
+    const fields = Object.keys(defaults).flatMap((field) => {
       const parsed = v.safeParse(schemaOf(field), json[field]);
       return parsed.success ? [[field, parsed.output]] : [];
     });
-    const isWhole = readable.length === Object.keys(json).length;
-    return { data: { ...defaults, ...Object.fromEntries(readable) }, isWhole };
+    const isWhole = fields.length === Object.keys(json).length;
+    return { readable: Object.fromEntries(fields), isWhole };
   }
-  return { key, defaults, fromJson, toJson: (data) => data };
+  return { key, defaults, fromJson, toJson: (data) => data, merge: applyChanges };
 }

@@ -3,8 +3,9 @@ import * as v from 'valibot';
 import { ExpressionSchema } from '../expression/expression';
 import { DEFAULT_VIEW_STATE, ViewStateSchema } from '../expression/viewState';
 import { DEFAULT_WORKSPACE, fitsSlot } from '../expression/workspace';
-import { type FavoritesById, FavoriteSchema } from '../favorites/favorite';
-import { fieldsFormat, type StoredFormat } from './format';
+import { byId, type FavoritesById, FavoriteSchema } from '../favorites/favorite';
+import { mergeFavorites } from '../favorites/mergeFavorites';
+import { fieldsFormat, type StoredFormat, UNREADABLE } from './format';
 
 export const viewStateFormat = fieldsFormat(
   'viewState',
@@ -23,13 +24,14 @@ export const favoritesFormat: StoredFormat<FavoritesById> = {
   key: 'favorites',
   defaults: {},
   toJson: Object.values,
+  merge: mergeFavorites,
   fromJson(json) {
-    if (!Array.isArray(json)) return { data: {}, isWhole: false };
-    const readable = json.flatMap((record) => {
+    if (!Array.isArray(json)) return UNREADABLE;
+    const favorites = json.flatMap((record) => {
       const parsed = v.safeParse(FavoriteSchema, record);
-      return parsed.success ? [[parsed.output.id, parsed.output] as const] : [];
+      return parsed.success ? [parsed.output] : [];
     });
-    const data = Object.fromEntries(readable);
-    return { data, isWhole: Object.keys(data).length === json.length };
+    const readable = byId(favorites);
+    return { readable, isWhole: Object.keys(readable).length === json.length };
   },
 };

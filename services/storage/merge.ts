@@ -1,4 +1,5 @@
-import type { Entries } from './format';
+/** Stored data is a set of named entries, each of which is read, changed and merged on its own. */
+export type Entries = Record<string, unknown>;
 
 /** `onto`, with each entry that was added, replaced or removed between `before` and `after`. */
 export function applyChanges<Data extends Entries>(before: Data, after: Data, onto: Data): Data {

@@ -5,17 +5,17 @@ import { nameError } from '@/services/favorites/names';
 
 import { FieldMessage } from '../formula/FieldMessage';
 import { Button } from '../ui/Button';
-import { Sheet } from '../ui/Sheet';
+import { Row } from '../ui/Row';
 import { colors, fonts, MAX_FONT_SCALE, radius, space } from '../ui/theme';
 
 interface Props {
-  title: string;
   initialName: string;
   onSave(name: string): void;
   onClose(): void;
 }
 
-export function NameSheet({ title, initialName, onSave, onClose }: Props): ReactNode {
+/** The body of a sheet that asks for a name. */
+export function NameForm({ initialName, onSave, onClose }: Props): ReactNode {
   const [name, setName] = useState(initialName);
   const error = nameError(name);
 
@@ -25,20 +25,15 @@ export function NameSheet({ title, initialName, onSave, onClose }: Props): React
     onSave(name);
   }
 
-  const buttons = (
-    <>
-      <Button label="Cancel" stretches onPress={onClose} />
-      <Button label="Save" variant="primary" stretches disabled={error !== null} onPress={save} />
-    </>
-  );
   return (
-    <Sheet title={title} footer={buttons} onClose={onClose}>
+    <>
       <View>
         <TextInput
           testID="field-name"
           aria-label="Name"
           aria-invalid={error !== null}
           autoFocus
+          autoComplete="off"
           selectTextOnFocus
           keyboardAppearance="dark"
           enterKeyHint="done"
@@ -52,7 +47,11 @@ export function NameSheet({ title, initialName, onSave, onClose }: Props): React
         />
         <FieldMessage error={error} />
       </View>
-    </Sheet>
+      <Row>
+        <Button label="Cancel" stretches onPress={onClose} />
+        <Button label="Save" variant="primary" stretches disabled={error !== null} onPress={save} />
+      </Row>
+    </>
   );
 }
 
