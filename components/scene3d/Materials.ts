@@ -1,11 +1,14 @@
 import {
+  BackSide,
   Color,
   DoubleSide,
+  FrontSide,
   GreaterDepth,
   LessEqualDepth,
   type Material,
   MeshBasicMaterial,
   ShaderMaterial,
+  type Side,
   Vector2,
 } from 'three';
 
@@ -20,6 +23,20 @@ const GLOW_REACH = 3.2;
 /** Shares of the way to the eye. Plain lines sink a little, so that a surface covers the floor's grid. */
 const LIFT = { glowing: 0.008, plain: -0.002 };
 const HIDDEN_LINE_OPACITY = 0.3;
+
+interface Finish {
+  tint?: string;
+  side: Side;
+  opacity: number;
+  /** The opacity where it is seen edge on. */
+  rimOpacity: number;
+  brightness: number;
+}
+
+const SOLID_FINISHES: Finish[] = [
+  { side: BackSide, opacity: 1, rimOpacity: 1, brightness: 0.6 },
+  { side: FrontSide, opacity: 0.58, rimOpacity: 1, brightness: 1.1 },
+];
 
 /** The shaders write screen colours directly, so three's conversion to linear light is undone. */
 function screenColor(color: string): Color {
@@ -50,6 +67,7 @@ export class Materials {
   /** A layer is drawn once with each of these. */
   of(layer: Layer): Material[] {
     if (layer.type === 'surface') return [this.surface(layer)];
+    if (layer.type === 'solid') return SOLID_FINISHES.map((finish) => this.lit(finish));
     if (layer.type === 'sheet') return [this.sheet(layer)];
     const inView = this.ribbon(layer, false);
     return layer.glows ? [this.ribbon(layer, true), inView] : [inView];
@@ -60,12 +78,22 @@ export class Materials {
   }
 
   private surface({ tint, opacity = 1 }: SurfaceLayer): Material {
-    const uniforms = { ...this.view, ramp: { value: rampOf(tint) }, opacity: { value: opacity } };
+    return this.lit({ tint, side: DoubleSide, opacity, rimOpacity: opacity, brightness: 1 });
+  }
+
+  private lit({ tint, side, opacity, rimOpacity, brightness }: Finish): Material {
+    const uniforms = {
+      ...this.view,
+      ramp: { value: rampOf(tint) },
+      opacity: { value: opacity },
+      rimOpacity: { value: rimOpacity },
+      brightness: { value: brightness },
+    };
     const isOpaque = opacity === 1;
     const blending = { transparent: !isOpaque, depthWrite: isOpaque };
     return this.once(
-      ['surface', tint, opacity],
-      () => new ShaderMaterial({ ...surfaceShader, ...blending, uniforms }),
+      ['lit', tint, side, opacity],
+      () => new ShaderMaterial({ ...surfaceShader, ...blending, side, uniforms }),
     );
   }
 
@@ -87,7 +115,7 @@ export class Materials {
     };
     return this.once(
       ['ribbon', color, width, glows, isHidden],
-      () => new ShaderMaterial({ ...ribbonShader, ...blending, uniforms }),
+      () => new ShaderMaterial({ ...ribbonShader, ...blending, side: DoubleSide, uniforms }),
     );
   }
 
@@ -95,13 +123,13 @@ export class Materials {
     const blending = { transparent: true, depthWrite: false, forceSinglePass: true };
     return this.once(
       ['sheet', color, opacity],
-      () => new MeshBasicMaterial({ ...blending, color, opacity }),
+      () => new MeshBasicMaterial({ ...blending, side: DoubleSide, color, opacity }),
     );
   }
 
   private once(style: unknown[], create: () => Material): Material {
     const key = style.join();
-    const material = this.byStyle.get(key) ?? Object.assign(create(), { side: DoubleSide });
+    const material = this.byStyle.get(key) ?? create();
     this.byStyle.set(key, material);
     return material;
   }

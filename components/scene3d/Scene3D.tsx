@@ -21,11 +21,14 @@ interface Props {
   /** Memoise it: a new array draws a new frame. */
   layers: Layer[];
   camera: Camera;
+  /** Where a double-tap puts the camera. */
+  homeCamera?: Camera;
   /** Told when a gesture ends. */
   onCameraChange(camera: Camera): void;
 }
 
-function MovableScene({ description, box, layers, camera, onCameraChange }: Props): ReactNode {
+function MovableScene(props: Props): ReactNode {
+  const { description, box, layers, camera, homeCamera = DEFAULT_CAMERA, onCameraChange } = props;
   const [size, onLayout] = useSize();
   const live = useGestureValue(camera, onCameraChange);
   const ranges = box.axes.map(
@@ -35,12 +38,12 @@ function MovableScene({ description, box, layers, camera, onCameraChange }: Prop
     onDrag: (by) => live.change((current) => turned(current, by)),
     onZoom: (factor) => live.change((current) => magnified(current, factor)),
     onRelease: live.commit,
-    onDoubleTap: () => onCameraChange(DEFAULT_CAMERA),
+    onDoubleTap: () => onCameraChange(homeCamera),
   };
   return (
     <GestureSurface
       testID="plot-3d"
-      aria-label={[description, ...ranges].join(', ')}
+      aria-label={[description, ...ranges.sort()].join(', ')}
       handlers={handlers}
       onLayout={onLayout}
     >

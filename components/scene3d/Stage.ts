@@ -47,6 +47,7 @@ function canvasFor(gl: ExpoWebGLRenderingContext): HTMLCanvasElement {
 function geometryOf(layer: Layer): BufferGeometry {
   switch (layer.type) {
     case 'surface':
+    case 'solid':
       return new BufferGeometry()
         .setAttribute('position', new BufferAttribute(layer.mesh.positions, 3))
         .setAttribute('normal', new BufferAttribute(layer.mesh.normals, 3))

@@ -8,6 +8,12 @@ export interface SurfaceLayer {
   opacity?: number;
 }
 
+/** A closed skin, wound anticlockwise from outside. Its near side is glass, so what is inside shows. */
+export interface SolidLayer {
+  type: 'solid';
+  mesh: Mesh;
+}
+
 export interface LinesLayer {
   type: 'lines';
   lines: SpaceLine[];
@@ -28,4 +34,4 @@ export interface SheetLayer {
 }
 
 /** Something drawn in box coordinates. Its buffers are rebuilt only when the object is a new one. */
-export type Layer = SurfaceLayer | LinesLayer | SheetLayer;
+export type Layer = SurfaceLayer | SolidLayer | LinesLayer | SheetLayer;

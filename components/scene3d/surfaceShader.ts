@@ -20,6 +20,8 @@ const vertexShader = /* glsl */ `
 const fragmentShader = /* glsl */ `
   uniform vec3 ramp[${RAMP_STOPS}];
   uniform float opacity;
+  uniform float rimOpacity;
+  uniform float brightness;
   uniform float pixelRatio;
   varying vec3 vNormal;
   varying vec3 vToEye;
@@ -64,7 +66,8 @@ const fragmentShader = /* glsl */ `
     float gleam = pow(max(dot(facing, normalize(KEY_LIGHT + toEye)), 0.0), 48.0);
     vec3 base = colourAt(vPaint.z);
     vec3 colour = base * (light + 0.22 * pow(1.0 - headOn, 3.0)) + 0.2 * gleam;
-    gl_FragColor = vec4(mix(colour, mix(base, vec3(1.0), 0.7), 0.3 * line), opacity);
+    colour = brightness * mix(colour, mix(base, vec3(1.0), 0.7), 0.3 * line);
+    gl_FragColor = vec4(colour, mix(opacity, rimOpacity, pow(1.0 - headOn, 2.0)));
 
     // Last, since the derivatives above are undefined beside a discarded fragment.
     if (any(greaterThan(abs(vInBox), vec3(1.001)))) discard;

@@ -39,10 +39,12 @@ function layersOf(
 }
 
 /** Surfaces z = f(x, y) in one box with one z scale. `surfaces` must be memoised. */
-export function useSurfaces(surfaces: Surface[], domain: Bounds, resolution: number): SurfaceScene {
-  const detail = useDetail();
-
-  const full = useMemo(() => {
+export function useFullSurfaces(
+  surfaces: Surface[],
+  domain: Bounds,
+  resolution: number,
+): SurfaceScene {
+  return useMemo(() => {
     const samples = surfaces.map(({ formula }) => sampleSurface(formula, domain, resolution));
     const heights = heightRangeOf(samples);
     return {
@@ -52,7 +54,12 @@ export function useSurfaces(surfaces: Surface[], domain: Bounds, resolution: num
       layers: layersOf(surfaces, samples, heights),
     };
   }, [surfaces, domain, resolution]);
+}
 
+/** The same, with coarser meshes while an interaction is running slowly. */
+export function useSurfaces(surfaces: Surface[], domain: Bounds, resolution: number): SurfaceScene {
+  const detail = useDetail();
+  const full = useFullSurfaces(surfaces, domain, resolution);
   return useMemo(() => {
     if (detail === FULL_DETAIL) return full;
     const lowered = Math.max(2 * Math.round((resolution * detail) / 2), MIN_RESOLUTION);
