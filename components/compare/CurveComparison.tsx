@@ -15,6 +15,7 @@ import { ActionBar } from '../ui/ActionBar';
 import { Card } from '../ui/Card';
 import { space } from '../ui/theme';
 import { useIsCramped } from '../ui/useIsCramped';
+import { useLayout } from '../ui/useLayout';
 import { useSize } from '../ui/useSize';
 import { CompareLayout } from './CompareLayout';
 import { Legend } from './Legend';
@@ -35,6 +36,7 @@ function curvesOf({ name, color, formula, isShown }: Side): PlottedCurve[] {
 export function CurveComparison({ sides, kind, viewport }: Props): ReactNode {
   const [, edit] = useExpression('compareA');
   const setViewport = useCallback((domain: Viewport) => edit({ params: { domain } }), [edit]);
+  const { isWide } = useLayout();
   const isCramped = useIsCramped();
   const [plotSize, onPlotLayout] = useSize();
   const frame = useRestingFrame(viewport, plotSize);
@@ -57,6 +59,7 @@ export function CurveComparison({ sides, kind, viewport }: Props): ReactNode {
             kind={kind}
             curves={curves}
             marks={meeting?.readings}
+            overlaps={meeting?.overlaps}
             selected={selected}
             viewport={viewport}
             onSelect={select}
@@ -65,7 +68,7 @@ export function CurveComparison({ sides, kind, viewport }: Props): ReactNode {
         </View>
       }
       below={
-        <>
+        <View style={[styles.below, isWide && styles.actionsFirst]}>
           <Card style={styles.card}>
             {!isCramped && <Legend sides={sides} />}
             <MeetingList
@@ -85,7 +88,7 @@ export function CurveComparison({ sides, kind, viewport }: Props): ReactNode {
               onChange={setViewport}
             />
           </ActionBar>
-        </>
+        </View>
       }
     />
   );
@@ -93,5 +96,8 @@ export function CurveComparison({ sides, kind, viewport }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   plot: { flex: 1 },
+  below: { gap: space.sm },
+  // In a column the list can be long.
+  actionsFirst: { flexDirection: 'column-reverse' },
   card: { gap: space.xs, paddingVertical: space.sm },
 });

@@ -1,14 +1,14 @@
 import { sort } from 'd3-array';
 import { type ReactNode, useMemo, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
-import { useStore } from 'zustand';
 
 import { describeExpression } from '@/services/expression/describe';
 import type { ComparableExpression } from '@/services/expression/plots';
 import { PRESETS } from '@/services/presets/presets';
 import { matchesSearch } from '@/services/search';
-import { useStores, useToast } from '@/stores/hooks';
+import { useToast } from '@/stores/hooks';
 
+import { useFavorites } from '../favorites/useFavorites';
 import { EmptyState } from '../ui/EmptyState';
 import { SearchField } from '../ui/SearchField';
 import { type Segment, Segmented } from '../ui/Segmented';
@@ -39,8 +39,7 @@ const NEEDED = {
 /** Picks a preset or a favorite for B. Those of A's kind come first. */
 export function LoadSheet({ kind, onLoad, onClose }: Props): ReactNode {
   const toast = useToast();
-  const byId = useStore(useStores().favorites, ({ data }) => data);
-  const favorites = useMemo(() => Object.values(byId), [byId]);
+  const favorites = useFavorites();
   const [shelf, setShelf] = useState<Shelf>('presets');
   const [query, setQuery] = useState('');
   const [size, onLayout] = useSize();

@@ -19,29 +19,35 @@ interface Props {
 
 const MOST_SPOKEN = 4;
 
-/** Where the curves meet. Under a plot it keeps to one line, so that the plot holds still. */
+function onTwoLines(words: string): string {
+  const middle = words.indexOf(' ', words.length / 2 - 1);
+  return `${words.slice(0, middle)}\n${words.slice(middle + 1)}`;
+}
+
+/** Where the curves meet. Under a plot it keeps to one row, so that the plot holds still. */
 export const MeetingList = memo(function MeetingList(props: Props): ReactNode {
   const { summary, readings = [], ...selection } = props;
   const { isWide } = useLayout();
   const spoken = readings.length > MOST_SPOKEN ? [] : readings.map(({ text }) => text);
   useAnnouncement([summary, ...spoken].join(' '));
 
+  const isScrolled = !isWide && readings.length > 0;
   const line = (
-    <Row wraps={isWide} style={styles.line}>
+    <Row wraps={!isScrolled} style={styles.line}>
       <Text
         role="status"
         variant="label"
         color={colors.muted}
-        style={isWide ? styles.heading : styles.lead}
+        style={!isScrolled && styles.heading}
       >
-        {summary}
+        {isScrolled ? onTwoLines(summary) : summary}
       </Text>
       {readings.map((reading) => (
         <PointButton key={reading.text} reading={reading} {...selection} />
       ))}
     </Row>
   );
-  if (isWide || readings.length === 0) return line;
+  if (!isScrolled) return line;
   return (
     <ScrollView
       horizontal
@@ -56,5 +62,4 @@ export const MeetingList = memo(function MeetingList(props: Props): ReactNode {
 const styles = StyleSheet.create({
   line: { minHeight: TOUCH_TARGET, alignContent: 'center' },
   heading: { width: '100%' },
-  lead: { flexShrink: 1 },
 });

@@ -13,6 +13,7 @@ import { usePlotView } from '../plot2d/usePlotView';
 import { PlotNotice } from '../ui/PlotNotice';
 import { CurveNames } from './CurveNames';
 import { curveNotice } from './curveNotice';
+import { Dashes } from './Dashes';
 import type { PlottedCurve } from './plottedCurve';
 import { PointMarks } from './PointMarks';
 import { useFit } from './useFit';
@@ -24,6 +25,8 @@ interface Props {
   curves: PlottedCurve[];
   /** Points to ring. */
   marks?: Reading[];
+  /** The second curve covers part of the first, which then shows through in dashes. */
+  overlaps?: boolean;
   selected: Reading | null;
   viewport: Viewport;
   onSelect(reading: Reading | null): void;
@@ -70,6 +73,7 @@ export const CurvePlot = memo(function CurvePlot(props: Props): ReactNode {
           traced.map(({ testID, polylines, color }) => (
             <Curve key={testID} testID={testID} polylines={polylines} frame={frame} color={color} />
           ))}
+        {frame && props.overlaps && <Dashes curve={traced[0]} frame={frame} />}
       </Plot2D>
       {frame && selected && <Callout frame={frame} {...selected} />}
       {notice && <PlotNotice {...notice} />}

@@ -12,8 +12,8 @@ const JUMPING: FunctionName[] = ['floor', 'ceil', 'round', 'sign', 'mod'];
 const TOO_LONG = {
   refusal: `The derivative would be longer than ${MAX_FORMULA_LENGTH} characters`,
 };
-/** Each nested min or max doubles a formula. Past this size, its derivative could never fit. */
-const MOST_NODES = 400;
+/** An unsimplified formula past this size is refused at once, since tidying it would be slow. */
+const MOST_NODES = 900;
 
 /** The same formula with min and max written by means of abs, which has a derivative. */
 function withoutExtremes(tree: Tree): Tree {
@@ -41,8 +41,10 @@ export function derivativeOf(tree: Tree): Derivative {
   if (jumping) return { refusal: `There is no derivative to give, because ${jumping} jumps` };
   const smooth = withoutExtremes(tree);
   if (isOversized(smooth)) return TOO_LONG;
+  const raw = loadDifferentiate().differentiate(smooth);
+  if (isOversized(raw)) return TOO_LONG;
 
-  const spaced = toText(simplify(loadDifferentiate().differentiate(smooth)));
+  const spaced = toText(simplify(raw));
   const text = spaced.length > MAX_FORMULA_LENGTH ? spaced.replace(/ ([+−]) /g, '$1') : spaced;
   return text.length > MAX_FORMULA_LENGTH ? TOO_LONG : { text };
 }

@@ -9,9 +9,10 @@ interface Slope extends Point {
 }
 
 const MOST_STEPS = 60;
-/** In pixels, as is PROBE. */
+/** All three in pixels. */
 const LONGEST_STEP = 20;
 const PROBE = 1e-4;
+const ROUNDING_REACH = 1.5;
 /** Where curves touch, rounding error leaves the point this unsure. */
 const TOUCH_DOUBT = 5e-7;
 
@@ -91,14 +92,29 @@ export function commonZero(
   near: Point,
   pixel: Point,
 ): Point | null {
-  const solves = ({ x, y }: Point): boolean => isZeroAt(a, x, y) && isZeroAt(b, x, y);
   const found = newton([a, b], near, pixel);
-  // The search stalls just short of a cusp or a close touch, which is usually at a round point.
-  for (const step of [1, 0.1, 0.01]) {
-    const round = { x: roundToStep(found.x, step), y: roundToStep(found.y, step) };
-    if (pixelsBetween(round, found, pixel) < 1.5 && solves(round)) return round;
-  }
+  const isClose = (point: Point): boolean => pixelsBetween(point, found, pixel) < ROUNDING_REACH;
+  const solves = (point: Point): boolean =>
+    isClose(point) && isZeroAt(a, point.x, point.y) && isZeroAt(b, point.x, point.y);
+
   const { x, y } = found;
-  if (!solves({ x: tidied(x, blurOf(x) / 2), y: tidied(y, blurOf(y) / 2) })) return null;
-  return { x: tidied(x, TOUCH_DOUBT), y: tidied(y, TOUCH_DOUBT) };
+  const roundings = [1, 0.1, 0.01].map((step) => ({
+    x: roundToStep(x, step),
+    y: roundToStep(y, step),
+  }));
+  const round = roundings.find(solves);
+  if (round) return round;
+  if (solves({ x: tidied(x, blurOf(x) / 2), y: tidied(y, blurOf(y) / 2) })) {
+    return { x: tidied(x, TOUCH_DOUBT), y: tidied(y, TOUCH_DOUBT) };
+  }
+
+  // The search stalls just short of a corner or a curve's end, which is usually on a round line.
+  const along = (start: Point, stride: Point): Point[] =>
+    isClose(start) ? [a, b].map((formula) => newton([formula], start, stride)) : [];
+  const [, tenths] = roundings;
+  const onLines = [
+    ...along({ x, y: tenths.y }, { x: pixel.x, y: 0 }),
+    ...along({ x: tenths.x, y }, { x: 0, y: pixel.y }),
+  ];
+  return onLines.find(solves) ?? null;
 }

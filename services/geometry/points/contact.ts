@@ -8,4 +8,6 @@ export interface Contact {
   stretches?: Range[];
   /** There were too many points to find them all. */
   isPartial: boolean;
+  /** The points are so few of the whole that to mark them would mislead. */
+  isSpotCheck?: boolean;
 }

@@ -13,7 +13,9 @@ const SAME_POINT_PIXELS = 0.25;
 const IDENTITY_SAMPLES = 150;
 const WIDE_VIEWS = [12, 200].map((span) => boundsAbout({ x: 0, y: 0 }, { x: span, y: span }));
 /** Of vertices walked, times the formulas' cost. */
-const WORK_BUDGET = 400_000;
+const WORK_BUDGET = 150_000;
+/** With too many leads to follow, these few show whether the curves meet at all. */
+const SPOT_CHECKS = 40;
 
 function walksOf(a: CompiledFormula, b: CompiledFormula, frame: Frame): Walk[] {
   const pixel = pixelOf(frame);
@@ -57,12 +59,14 @@ export function implicitContact(a: CompiledFormula, b: CompiledFormula, frame: F
   const overlaps = sightings.some(({ shared }) => shared.length > 0);
   const isIdentical =
     overlaps &&
+    [a, b].every((formula) => walks.some(({ own }) => own === formula)) &&
     coincide(walks) &&
     WIDE_VIEWS.every((bounds) => coincide(walksOf(a, b, { ...frame, bounds, detail: 0.25 })));
   if (isIdentical) return { points: [], overlap: 'identical', isPartial: false };
 
   const leads = sightings.flatMap((seen) => seen.leads);
-  const chosen = thinnedTo(2 * mostLeads(cost), leads);
+  const isPartial = walked.length < walks.length || leads.length > 2 * mostLeads(cost);
+  const chosen = isPartial ? thinnedTo(SPOT_CHECKS, leads) : leads;
   const together = sightings.flatMap(({ shared, blurred }) => [...shared, ...blurred]);
   const solved = (starts: Point[]): Point[] =>
     starts.flatMap((start) => commonZero(a, b, start, pixel) ?? []);
@@ -80,6 +84,7 @@ export function implicitContact(a: CompiledFormula, b: CompiledFormula, frame: F
   return {
     points,
     overlap: overlaps ? 'partial' : 'none',
-    isPartial: walked.length < walks.length || chosen.length < leads.length,
+    isPartial,
+    isSpotCheck: isPartial,
   };
 }

@@ -12,6 +12,7 @@ import { type PointSet, pointSetOf } from './pointSet';
 export interface Meeting extends PointSet {
   /** What was found, in words that lead up to the points if there are any. */
   summary: string;
+  overlaps: boolean;
 }
 
 function contactOf(isExplicit: boolean, a: Tree, b: Tree, frame: Frame): Contact {
@@ -55,6 +56,11 @@ export function findMeeting(
 ): Meeting {
   const contact = contactOf(kind === 'explicit2d', a, b, frame);
   const named = contact.points.map((point) => ({ ...point, name: 'Intersection' }));
-  const points = pointSetOf(named, contact.isPartial, frame);
-  return { ...points, summary: summaryOf(contact, points, frame) };
+  const found = pointSetOf(named, contact.isPartial, frame);
+  const points = contact.isSpotCheck ? { ...found, readings: [] } : found;
+  return {
+    ...points,
+    summary: summaryOf(contact, points, frame),
+    overlaps: contact.overlap !== 'none',
+  };
 }

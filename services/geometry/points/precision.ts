@@ -1,3 +1,5 @@
+import { pairs, range } from 'd3-array';
+
 import type { CompiledFormula } from '../../formula/evaluation/compile';
 import type { Enclosure } from '../../formula/evaluation/enclosure';
 import { decimalStep, roundToStep } from '../../numbers/round';
@@ -20,15 +22,31 @@ export function blurredAt(formula: CompiledFormula, x: number, y = 0): Enclosure
   return formula.enclose(x - blur, x + blur, y - blur, y + blur);
 }
 
+function isDomainEnd(formula: CompiledFormula, x: number, y: number): boolean {
+  const isDefined = (dx: number, dy: number): boolean =>
+    !Number.isNaN(formula(x + dx * blurOf(x), y + dy * blurOf(y)));
+  return isDefined(-1, 0) !== isDefined(1, 0) || isDefined(0, -1) !== isDefined(0, 1);
+}
+
 /** Whether a formula takes the value 0 at a point, and does not just jump or tend to it. */
 export function isZeroAt(formula: CompiledFormula, x: number, y = 0): boolean {
   const { low, high, unbroken } = blurredAt(formula, x, y);
   const value = formula(x, y);
+  const endsAtZero = (): boolean =>
+    low <= 0 && high >= 0 && high - low < 0.01 && isDomainEnd(formula, x, y);
   // Rounding can carry the end of a domain, such as √2 for √(2 − x²), just outside it.
-  if (Number.isNaN(value)) return low <= 0 && high >= 0 && high - low < 0.01;
-  if (!formula.vanishesAt(x, y)) return false;
-  const isDomainEnd = Number.isNaN(formula(x - blurOf(x), y) + formula(x + blurOf(x), y));
-  return unbroken || isDomainEnd || Math.abs(value) < 1e-6;
+  if (Number.isNaN(value)) return (x !== 0 || y !== 0) && endsAtZero();
+  return formula.vanishesAt(x, y) && (unbroken || Math.abs(value) < 1e-6 || endsAtZero());
+}
+
+/** Whether a formula's values beside `x` jitter, as those of (1 − cos x)/x² do near 0. */
+export function isInNoise(formula: CompiledFormula, x: number): boolean {
+  const { low, high } = blurredAt(formula, x);
+  const faint = high - low + 1e-11 * Math.max(Math.abs(high), 1);
+  // Even steps could keep time with the rounding.
+  const values = range(1, 16).map((step) => formula(x + Math.sqrt(step) * 3e-8));
+  const changes = pairs(values, (before, after) => after - before);
+  return changes.some((change) => change > faint) && changes.some((change) => change < -faint);
 }
 
 /** An x that is known to within `doubt`. */

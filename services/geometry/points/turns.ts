@@ -1,7 +1,7 @@
 import type { CompiledFormula } from '../../formula/evaluation/compile';
 import { centreOfFlat, endsAbruptly, flatAround, hasLength } from './flats';
 import { affordable, bottomOf, type Lead, type Search } from './leads';
-import { blurredAt, type Place } from './precision';
+import { blurredAt, isInNoise, type Place } from './precision';
 import { stationsOver } from './stations';
 
 export interface Turn extends Place {
@@ -43,7 +43,7 @@ function leadsOf(formula: CompiledFormula, xs: Float64Array): TurnLead[] {
 /** The turning point that a lead comes to, unless it is a pole, a jump or a level stretch. */
 function follow(formula: CompiledFormula, lead: TurnLead): Turn[] {
   const x = bottomOf((at) => -lead.direction * formula(at), lead);
-  if (!blurredAt(formula, x).unbroken) return [];
+  if (!blurredAt(formula, x).unbroken || isInNoise(formula, x)) return [];
   const level = formula(x);
   const noise = noiseAt(formula, x);
   const isLevel = (at: number): boolean => Math.abs(formula(at) - level) <= noise;

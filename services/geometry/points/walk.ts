@@ -69,12 +69,14 @@ export function sightingsOf(walk: Walk): Sightings {
 
     const run = vertices.slice(first, last + 1);
     const isLong = run.some((vertex) => pixelsBetween(vertex, run[0], pixel) > NEAR);
-    // Curves that truly overlap part abruptly. A close touch fades at both ends, and a tail at one.
+    if (!isLong) {
+      sightings.leads.push(vertices[index]);
+      continue;
+    }
+    // Curves that truly overlap part abruptly. A flat touch fades at both ends, and a tail at one.
     const fadingEnds = [first - 1, last + 1].filter((end) => gapAt(walk, end) < FAINT_GAP).length;
-    if (!isLong) sightings.leads.push(vertices[index]);
-    else if (fadingEnds === 0) sightings.shared.push(...run);
-    else sightings.blurred.push(...run);
-    if (isLong && fadingEnds === 2) sightings.touches.push(middleOf(run));
+    sightings[fadingEnds === 0 ? 'shared' : 'blurred'].push(...run);
+    if (fadingEnds === 2) sightings.touches.push(middleOf(run));
   }
   return sightings;
 }

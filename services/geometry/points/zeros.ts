@@ -5,7 +5,7 @@ import { bisect } from '../refine/bisect';
 import type { Range } from '../types';
 import { centreOfFlat, endsAbruptly, flatAround, hasLength } from './flats';
 import { affordable, bottomOf, type Lead, type Search } from './leads';
-import { blurOf, isZeroAt, type Place, tidied } from './precision';
+import { blurOf, isInNoise, isZeroAt, type Place, tidied } from './precision';
 import { OFF_BEAT, stationsNearZeros, SURVEY } from './stations';
 
 export interface Zeros {
@@ -121,8 +121,10 @@ function follow(formula: CompiledFormula, lead: ZeroLead): Place | Range | null 
     const corner = isUnderflow ? null : (min ?? max);
     if (corner !== null) place = { x: corner, doubt: 0 };
   }
-  const mustCross = lead.type === 'crossing' && formula.enclose(lead.min, lead.max).unbroken;
-  return mustCross || isZeroAt(formula, place.x) ? place : null;
+  const changesSign = !hasLength(flat) && formula(lead.min) * formula(lead.max) < 0;
+  const mustCross = changesSign && formula.enclose(lead.min, lead.max).unbroken;
+  const isZero = mustCross || isZeroAt(formula, place.x);
+  return isZero && !isInNoise(formula, place.x) ? place : null;
 }
 
 /** Where a formula in x is zero, whether it crosses, touches or ends there. */
