@@ -25,7 +25,7 @@ export const EXPLICIT_CURVES = [
   explicit('Sinc', 'sin(x)/x', [-20, 20, -0.5, 1.3], ['limit', 'signal', 'trigonometry']),
   explicit('Beats', 'sin(9x)+sin(10x)', [-9.5, 9.5, -3, 3], ['sound', 'interference', 'wave']),
   explicit('Witch of Agnesi', '8/(x^2+4)', [-8, 8, -0.6, 2.6], ['rational', 'Cauchy', 'bell']),
-  explicit('Squeeze theorem', 'x sin(1/x)', [-0.2, 0.2, -0.22, 0.22], ['limit', 'analysis']),
+  explicit('Squeeze theorem', 'x sin(1/x)', [-0.11, 0.11, -0.13, 0.13], ['limit', 'analysis']),
   explicit('Logistic curve', '1/(1+e^(-x))', [-8, 8, -0.3, 1.3], ['sigmoid', 'growth']),
 ];
 

@@ -26,8 +26,8 @@ function normal(name: string, mu: number, sigma: number, ends: Ends, tags: strin
 }
 
 export const DISTRIBUTIONS = [
-  binomial('Coin tosses', 20, 2, [9, 11], ['fair', 'heads', 'Bernoulli trials']),
+  binomial('Coin tosses', 12, 2, [5, 7], ['fair', 'heads', 'Bernoulli trials']),
   normal('Bell curve', 0, 1, [-1, 1], ['standard', 'Gaussian', '68%', 'one sigma']),
-  binomial('Rolling sixes', 18, 6, [3, null], ['dice', 'Newton–Pepys problem', 'skewed']),
+  binomial('Rolling sixes', 12, 6, [2, null], ['dice', 'Newton–Pepys problem', 'skewed']),
   normal('IQ scores', 100, 15, [115, null], ['Gaussian', 'tail', 'z-score', 'bell']),
 ];
