@@ -8,6 +8,7 @@ import { clamp } from '@/services/numbers/clamp';
 import { Text } from '../ui/Text';
 import { colors, radius, space } from '../ui/theme';
 import { useAnnouncement } from '../ui/useAnnouncement';
+import { useLayout } from '../ui/useLayout';
 import { useSize } from '../ui/useSize';
 
 interface Props {
@@ -24,6 +25,7 @@ const OFFSET = 14;
 /** Words above a point of a plot. It goes after the Plot2D, in the same parent. */
 export function Callout({ frame, point, name, text }: Props): ReactNode {
   const [size, onLayout] = useSize();
+  const { isLarge } = useLayout();
   useAnnouncement(name ? `${name} ${text}` : text);
   if (!contains(frame.bounds, point)) return null;
 
@@ -35,11 +37,11 @@ export function Callout({ frame, point, name, text }: Props): ReactNode {
   return (
     <View testID="callout" role="status" onLayout={onLayout} style={[styles.callout, place]}>
       {name !== undefined && (
-        <Text variant="tiny" color={colors.lime}>
+        <Text variant={isLarge ? 'label' : 'tiny'} color={colors.lime}>
           {name}
         </Text>
       )}
-      <Text variant="label">{text}</Text>
+      <Text variant={isLarge ? 'title' : 'label'}>{text}</Text>
     </View>
   );
 }

@@ -2,13 +2,12 @@ import { type ReactNode, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Svg } from 'react-native-svg';
 
-import { coordinateLabel } from '@/services/geometry/ticks';
 import type { Frame, Point, Polyline } from '@/services/geometry/types';
-import { panned, pixelOf, toPlane, type ViewLimits, zoomed } from '@/services/geometry/viewport';
+import { panned, toPlane, type ViewLimits, zoomed } from '@/services/geometry/viewport';
 
 import { GestureSurface } from '../ui/GestureSurface';
 import type { GestureHandlers } from '../ui/plotGesture';
-import { type Axes, XY_AXES } from './axes';
+import { type Axes, describeWindow, XY_AXES } from './axes';
 import { NumberedAxes } from './NumberedAxes';
 import type { PlotView } from './usePlotView';
 
@@ -38,14 +37,6 @@ interface Props {
 }
 
 const NO_INK: Polyline[] = [];
-
-function describeWindow(frame: Frame, { across, up }: Axes): string {
-  const { xMin, xMax, yMin, yMax } = frame.bounds;
-  const pixel = pixelOf(frame);
-  const [left, right] = [xMin, xMax].map((x) => coordinateLabel(x, pixel.x));
-  const [bottom, top] = [yMin, yMax].map((y) => coordinateLabel(y, pixel.y));
-  return `${across} from ${left} to ${right}, ${up} from ${bottom} to ${top}`;
-}
 
 /** The one 2D plot: a grid with numbered axes that can be panned and pinched. */
 export function Plot2D(props: Props): ReactNode {

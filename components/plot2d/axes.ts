@@ -1,4 +1,4 @@
-import { tickLabel, ticksBetween, tidyStep } from '@/services/geometry/ticks';
+import { coordinateLabel, tickLabel, ticksBetween, tidyStep } from '@/services/geometry/ticks';
 import type { Frame } from '@/services/geometry/types';
 import { pixelOf, toPixels } from '@/services/geometry/viewport';
 
@@ -15,6 +15,15 @@ export interface Axes {
 }
 
 export const XY_AXES: Axes = { across: 'x', up: 'y' };
+
+/** The window in words, to a pixel's precision. */
+export function describeWindow(frame: Frame, { across, up }: Axes): string {
+  const { xMin, xMax, yMin, yMax } = frame.bounds;
+  const pixel = pixelOf(frame);
+  const [left, right] = [xMin, xMax].map((x) => coordinateLabel(x, pixel.x));
+  const [bottom, top] = [yMin, yMax].map((y) => coordinateLabel(y, pixel.y));
+  return `${across} from ${left} to ${right}, ${up} from ${bottom} to ${top}`;
+}
 
 export interface Tick {
   value: number;

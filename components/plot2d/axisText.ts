@@ -25,6 +25,7 @@ export interface AxisText {
 }
 
 const GAP = 4;
+const FEWEST_NUMBERS = 2;
 
 function boundsOf(frame: Frame, numbers: AxisNumber[]): Bounds {
   const corners = numbers.flatMap(({ x, y, width, height }) =>
@@ -35,7 +36,10 @@ function boundsOf(frame: Frame, numbers: AxisNumber[]): Bounds {
   return boundsAround(corners);
 }
 
-/** Each number, moved to the other side of its axis if that takes it out from under a line. */
+/**
+ * Each number, moved to the other side of its axis if that takes it out from under a line. One that
+ * is crossed on both sides is dropped, as long as enough are left to read the scale.
+ */
 function offTheInk(
   numbers: AxisNumber[],
   mirrored: (number: AxisNumber) => AxisNumber,
@@ -46,9 +50,11 @@ function offTheInk(
   const nearby = clipPolylines(ink, boundsOf(frame, [...numbers, ...numbers.map(mirrored)]));
   const isClear = (number: AxisNumber): boolean =>
     clipPolylines(nearby, boundsOf(frame, [number])).length === 0;
-  return numbers.map(
+  const placed = numbers.map(
     (number) => [number, mirrored(number)].find(isClear) ?? { ...number, isCrossed: true },
   );
+  const clear = placed.filter(({ isCrossed }) => !isCrossed);
+  return clear.length >= FEWEST_NUMBERS ? clear : placed;
 }
 
 /** Each name sits across its axis from the numbers, or inside them when those are at an edge. */
