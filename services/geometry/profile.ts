@@ -6,6 +6,8 @@ export interface Profile {
   valueAt(at: number): number;
   /** Bounds between two places, in either order. The next call overwrites the returned object. */
   enclose(from: number, to: number): Enclosure;
+  /** How far rounding may have carried the value, if that is known. */
+  noiseAt?(at: number): number;
   cost: number;
 }
 
@@ -13,6 +15,7 @@ export function alongX(formula: CompiledFormula, y = 0): Profile {
   return {
     valueAt: (x) => formula(x, y),
     enclose: (from, to) => formula.enclose(Math.min(from, to), Math.max(from, to), y, y),
+    noiseAt: (x) => formula.noiseAt(x, y),
     cost: formula.cost,
   };
 }
@@ -21,6 +24,7 @@ export function alongY(formula: CompiledFormula, x: number): Profile {
   return {
     valueAt: (y) => formula(x, y),
     enclose: (from, to) => formula.enclose(x, x, Math.min(from, to), Math.max(from, to)),
+    noiseAt: (y) => formula.noiseAt(x, y),
     cost: formula.cost,
   };
 }

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import type { Frame, Polyline } from '../../services/geometry/types';
+import type { Frame, Point, Polyline } from '../../services/geometry/types';
 
 /** One continuous stretch of a true curve, as t runs from 0 to 1. */
 export type Arc = (t: number) => number[];
@@ -32,30 +32,31 @@ export function testFrames(count: number) {
   return [frameAbout(0, 0, 5), ...moved];
 }
 
-function pixelsOf({ bounds, size }: Frame, [x, y]: number[]) {
-  return [
-    ((x - bounds.xMin) / (bounds.xMax - bounds.xMin)) * size.width,
-    ((bounds.yMax - y) / (bounds.yMax - bounds.yMin)) * size.height,
-  ];
+function pixelsOf({ bounds, size }: Frame, x: number, y: number): Point {
+  return {
+    x: ((x - bounds.xMin) / (bounds.xMax - bounds.xMin)) * size.width,
+    y: ((bounds.yMax - y) / (bounds.yMax - bounds.yMin)) * size.height,
+  };
 }
 
-function dotsAlong([x0, y0]: number[], [x1, y1]: number[], dots: number[][]) {
-  const steps = Math.ceil(Math.hypot(x1 - x0, y1 - y0) / SPACING) || 1;
-  for (let step = 0; step <= steps; step++) {
-    dots.push([x0 + ((x1 - x0) * step) / steps, y0 + ((y1 - y0) * step) / steps]);
+const distance = (a: Point, b: Point) => Math.sqrt((a.x - b.x) ** 2 + (a.y - b.y) ** 2);
+
+/** Adds the dots that follow `from`, up to `to`. */
+function dotsAlong(from: Point, to: Point, dots: Point[]) {
+  const steps = Math.ceil(distance(from, to) / SPACING);
+  for (let step = 1; step <= steps; step++) {
+    const share = step / steps;
+    dots.push({ x: from.x + (to.x - from.x) * share, y: from.y + (to.y - from.y) * share });
   }
 }
 
 function dotsOfInk(polylines: Polyline[], frame: Frame) {
-  const dots: number[][] = [];
+  const dots: Point[] = [];
   for (const line of polylines) {
-    for (let i = 0; i < line.length; i += 2) {
-      const from = Math.max(i - 2, 0);
-      dotsAlong(
-        pixelsOf(frame, line.slice(from, from + 2)),
-        pixelsOf(frame, line.slice(i, i + 2)),
-        dots,
-      );
+    if (!line.every(Number.isFinite)) throw new Error('Ink must be finite');
+    dots.push(pixelsOf(frame, line[0], line[1]));
+    for (let i = 2; i < line.length; i += 2) {
+      dotsAlong(dots[dots.length - 1], pixelsOf(frame, line[i], line[i + 1]), dots);
     }
   }
   return dots;
@@ -63,40 +64,46 @@ function dotsOfInk(polylines: Polyline[], frame: Frame) {
 
 function dotsOfArcs(arcs: Arc[], frame: Frame) {
   const { width, height } = frame.size;
-  const dots: number[][] = [];
+  const dots: Point[] = [];
   const leastDepth = arcs.length < 9 ? 10 : 5;
   for (const arc of arcs) {
     const at = (t: number) => {
-      const [x, y] = pixelsOf(frame, arc(t));
-      return [Math.min(Math.max(x, -9), width + 9), Math.min(Math.max(y, -9), height + 9)];
+      const place = arc(t);
+      const { x, y } = pixelsOf(frame, place[0], place[1]);
+      return { x: Math.min(Math.max(x, -9), width + 9), y: Math.min(Math.max(y, -9), height + 9) };
     };
-    const fill = (from: number, a: number[], to: number, b: number[], depth: number) => {
-      const isShort = Math.hypot(a[0] - b[0], a[1] - b[1]) <= 1;
-      if (depth > 44 || (depth > leastDepth && isShort)) return dotsAlong(a, b, dots);
+    const fill = (from: number, a: Point, to: number, b: Point, depth: number) => {
+      if (depth > 44 || (depth > leastDepth && distance(a, b) <= 1)) return dotsAlong(a, b, dots);
       const middle = (from + to) / 2;
       const point = at(middle);
       fill(from, a, middle, point, depth + 1);
       fill(middle, point, to, b, depth + 1);
     };
+    dots.push(at(0));
     fill(0, at(0), 1, at(1), 0);
   }
   return dots;
 }
 
-function farFrom(others: number[][], dots: number[][]) {
-  const keyOf = (x: number, y: number) =>
-    Math.floor(x / TOLERANCE) * 4096 + Math.floor(y / TOLERANCE);
-  const buckets = new Map<number, number[][]>();
-  for (const dot of others) {
-    const key = keyOf(dot[0], dot[1]);
-    if (!buckets.get(key)?.push(dot)) buckets.set(key, [dot]);
-  }
-  const neighbours = [0, -1, 1, -4096, 4096, -4097, -4095, 4095, 4097];
-  return dots.filter(([x, y]) => {
-    const isNear = (other: number[]) => (other[0] - x) ** 2 + (other[1] - y) ** 2 <= TOLERANCE ** 2;
-    const key = keyOf(x, y);
-    return !neighbours.some((offset) => buckets.get(key + offset)?.some(isNear));
+function farFrom(others: Point[], dots: Point[]) {
+  // Squares as wide as the tolerance, each with a linked list of the dots in it.
+  const side = 512;
+  const squareOf = ({ x, y }: Point) =>
+    Math.floor(x / TOLERANCE + 8) * side + Math.floor(y / TOLERANCE + 8);
+  const firstIn = new Int32Array(side * side).fill(-1);
+  const after = new Int32Array(others.length);
+  others.forEach((dot, index) => {
+    after[index] = firstIn[squareOf(dot)];
+    firstIn[squareOf(dot)] = index;
   });
+  function hasDotNear(dot: Point, square: number) {
+    for (let index = firstIn[square]; index >= 0; index = after[index]) {
+      if (distance(others[index], dot) <= TOLERANCE) return true;
+    }
+    return false;
+  }
+  const around = [0, -side, side].flatMap((column) => [column, column - 1, column + 1]);
+  return dots.filter((dot) => !around.some((offset) => hasDotNear(dot, squareOf(dot) + offset)));
 }
 
 /** A few pixels where the true curve has no ink within 2 px, and where ink has no true curve. */
@@ -105,9 +112,10 @@ export function inkFaults(polylines: Polyline[], arcs: Arc[], frame: Frame) {
   const truth = dotsOfArcs(arcs, frame);
   const { width, height } = frame.size;
   const inView = truth.filter(
-    ([x, y]) => x >= 0.5 && x <= width - 0.5 && y >= 0.5 && y <= height - 0.5,
+    ({ x, y }) => x >= 0.5 && x <= width - 0.5 && y >= 0.5 && y <= height - 0.5,
   );
-  const firstFew = (dots: number[][]) => dots.slice(0, 3).map((dot) => dot.map(Math.round).join());
+  const firstFew = (dots: Point[]) =>
+    dots.slice(0, 3).map(({ x, y }) => [x, y].map(Math.round).join());
   return { missing: firstFew(farFrom(ink, inView)), stray: firstFew(farFrom(truth, ink)) };
 }
 

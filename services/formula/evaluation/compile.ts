@@ -1,5 +1,6 @@
 import type { Tree } from '../tree';
 import { createEnclosure, type Enclosure, setNowhere } from './enclosure';
+import { add, subtract } from './operations';
 import { buildProgram, type Program, X_SLOT, Y_SLOT } from './program';
 import { createRowSamplers, type RowSamplers } from './rows';
 
@@ -15,12 +16,15 @@ export interface CompiledFormula extends PointSampler, RowSamplers {
   enclose: RegionSampler;
   /** Whether it is zero at a point, to within its own rounding error. Underflow is not zero. */
   vanishesAt(x: number, y?: number): boolean;
+  /** Roughly how far its value is off where terms all but cancel, as in (1 − cos x)/x² near 0. */
+  noiseAt(x: number, y?: number): number;
   /** The work of one evaluation, in arithmetic steps. Samplers divide their budgets by it. */
   cost: number;
 }
 
 const STEPS_PER_CALL = 4;
 const ROUNDING_REACH = 1e-13;
+const CANCELLED_SHARE = 1 / 16;
 
 function createPointSampler({ steps, result }: Program, values: number[]): PointSampler {
   return (x, y = 0) => {
@@ -75,6 +79,17 @@ export function compile(tree: Tree): CompiledFormula {
     return !isSaturated && low <= 0 && high >= 0 && Number.isFinite(high - low);
   }
 
+  function noiseAt(x: number, y = 0): number {
+    const value = valueAt(x, y);
+    program.steps.forEach(({ operation, target, left, right }) => {
+      const result = operation.value(values[left], values[right]);
+      const size = operation === add || operation === subtract ? Math.abs(values[left]) : 0;
+      const cancels = Math.abs(result) < CANCELLED_SHARE * size;
+      values[target] = cancels ? result + Number.EPSILON * size : result;
+    });
+    return Math.abs(values[program.result] - value);
+  }
+
   const cost = program.steps.length + STEPS_PER_CALL;
-  return Object.assign(valueAt, createRowSamplers(program), { enclose, vanishesAt, cost });
+  return Object.assign(valueAt, createRowSamplers(program), { enclose, vanishesAt, noiseAt, cost });
 }

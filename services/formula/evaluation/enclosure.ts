@@ -30,11 +30,21 @@ function setUnbounded(out: Enclosure): void {
   out.unbroken = false;
 }
 
-/** The hull of up to four values. An indeterminate one, such as 0·∞, could be anything. */
-function setHull(out: Enclosure, p: number, q: number, r = p, s = q): void {
-  out.low = Math.min(p, q, r, s);
-  out.high = Math.max(p, q, r, s);
-  if (Number.isNaN(out.low)) setUnbounded(out);
+/** From one value to another. An indeterminate one, such as 0·∞, could be anything. */
+function setBetween(out: Enclosure, p: number, q: number): void {
+  if (p <= q) {
+    out.low = p;
+    out.high = q;
+  } else if (p > q) {
+    out.low = q;
+    out.high = p;
+  } else {
+    setUnbounded(out);
+  }
+}
+
+function setHull(out: Enclosure, p: number, q: number, r: number, s = r): void {
+  setBetween(out, Math.min(p, q, r, s), Math.max(p, q, r, s));
 }
 
 function holdsZero(a: Enclosure): boolean {
@@ -45,13 +55,15 @@ function holdsRepeat(a: Enclosure, position: number, period: number): boolean {
   return Math.ceil((a.low - position) / period) <= (a.high - position) / period;
 }
 
-export const sumRange: RangeRule = (out, a, b) => setHull(out, a.low + b.low, a.high + b.high);
+export const sumRange: RangeRule = (out, a, b) => setBetween(out, a.low + b.low, a.high + b.high);
 
 export const differenceRange: RangeRule = (out, a, b) =>
-  setHull(out, a.low - b.high, a.high - b.low);
+  setBetween(out, a.low - b.high, a.high - b.low);
 
-export const productRange: RangeRule = (out, a, b) =>
-  setHull(out, a.low * b.low, a.low * b.high, a.high * b.low, a.high * b.high);
+export const productRange: RangeRule = (out, a, b) => {
+  if (a.low === a.high) setBetween(out, a.low * b.low, a.low * b.high);
+  else setHull(out, a.low * b.low, a.low * b.high, a.high * b.low, a.high * b.high);
+};
 
 export const quotientRange: RangeRule = (out, a, b) => {
   if (b.low < 0 && b.high > 0) return setUnbounded(out);
@@ -94,14 +106,14 @@ export const remainderRange: RangeRule = (out, a, b) => {
 export function monotonic(value: Unary, from = -Infinity, to = Infinity): RangeRule {
   return (out, a) => {
     if (a.high < from || a.low > to) return setNowhere(out);
-    setHull(out, value(Math.max(a.low, from)), value(Math.min(a.high, to)));
+    setBetween(out, value(Math.max(a.low, from)), value(Math.min(a.high, to)));
     if (a.low < from || a.high > to || !Number.isFinite(out.high - out.low)) out.unbroken = false;
   };
 }
 
 /** For a function of two values that rises with each. */
 export function risingInBoth(value: (a: number, b: number) => number): RangeRule {
-  return (out, a, b) => setHull(out, value(a.low, b.low), value(a.high, b.high));
+  return (out, a, b) => setBetween(out, value(a.low, b.low), value(a.high, b.high));
 }
 
 /** For a function that is monotonic on each side of zero, with a turn or a pole there. */
@@ -109,7 +121,7 @@ export function turningAtZero(value: Unary): RangeRule {
   const fromLeft = value(-0);
   const fromRight = value(0);
   return (out, a) => {
-    if (!holdsZero(a)) return setHull(out, value(a.low), value(a.high));
+    if (!holdsZero(a)) return setBetween(out, value(a.low), value(a.high));
     if (!Number.isFinite(fromRight)) out.unbroken = false;
     setHull(out, value(a.low), value(a.high), fromLeft, fromRight);
   };
@@ -118,7 +130,7 @@ export function turningAtZero(value: Unary): RangeRule {
 /** For a staircase. */
 export function stepped(value: Unary): RangeRule {
   return (out, a) => {
-    setHull(out, value(a.low), value(a.high));
+    setBetween(out, value(a.low), value(a.high));
     if (out.low !== out.high) out.unbroken = false;
   };
 }

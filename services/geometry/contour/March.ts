@@ -3,15 +3,17 @@ import { least, mean } from 'd3-array';
 import type { CompiledFormula } from '../../formula/evaluation/compile';
 import { cornerAt, evenSteps, type Lattice, sampleLattice } from '../lattice';
 import { findBlocks, forEachCell } from '../refine/blocks';
+import type { Budget } from '../refine/budget';
 import { cornersOfCell, type EdgeNumber } from '../refine/edges';
 import type { Bounds, Point } from '../types';
 import { findDip, findHollows } from './dips';
-import { type Budget, zerosOnEdge } from './edgeZeros';
+import { zerosOnEdge } from './edgeZeros';
 import { type Knot, link } from './graph';
 
 /** A cell in which the contour is no plain chord is traced again, this many cells a side. */
 const FINER_CELLS = 4;
 const EVALUATIONS_PER_CLOSER_LOOK = 150;
+const CLOSER_LOOK_SHARE = 0.4;
 /** How far a chord's middle may be from the contour, in cells. */
 const MOST_STRAY = 0.08;
 
@@ -42,7 +44,8 @@ export class March {
   }
 
   /** The whole contour, with a closer look wherever a cell needs one. */
-  trace(): Knot[] {
+  trace(): { knots: Knot[]; isPartial: boolean } {
+    const forCloserLooks = CLOSER_LOOK_SHARE * this.budget.evaluations;
     const blocks = findBlocks(this.lattice, 1, ({ low, high }) => low <= 0 && high >= 0);
     const doubtful: { corner: number; isProved: boolean }[] = [];
     forEachCell(this.lattice, blocks, (corner, isProved) => {
@@ -51,14 +54,17 @@ export class March {
       else if (knots.length > 0) doubtful.push({ corner, isProved });
     });
 
+    const isPartial = this.budget.evaluations <= 0;
+
     // Last, so that the plain parts of the contour have first call on the budget.
+    this.budget.evaluations = Math.min(this.budget.evaluations, forCloserLooks);
     for (const { corner, isProved } of doubtful) {
       const knots = this.knotsAround(corner, isProved);
       if (this.affordsCloserLook()) this.joinFinely(corner, isProved, knots);
       else this.join(corner, knots);
     }
     for (const corner of findHollows(this.lattice, blocks)) this.findLonePoint(corner);
-    return this.knots;
+    return { knots: this.knots, isPartial };
   }
 
   private affordsCloserLook(): boolean {

@@ -1,19 +1,15 @@
 import type { Lattice } from '../lattice';
 import type { Profile } from '../profile';
 import { bisect } from '../refine/bisect';
+import { type Budget, chargedTo } from '../refine/budget';
 import { type CutSide, findCut } from '../refine/cuts';
 import { type Edge, edgeAt, type EdgeNumber } from '../refine/edges';
 import type { Point } from '../types';
 import { DIP_RATIO, findDip } from './dips';
 
-/** The evaluations left for looking between samples. Once they are spent, only signs are read. */
-export interface Budget {
-  evaluations: number;
-}
-
 const ZERO_HALVINGS = 7;
 const CUT_HALVINGS = 14;
-const EVALUATIONS_PER_SEARCH = 30;
+const EVALUATIONS_PER_DIP = 30;
 /** Below this share of its rise, an edge's bend moves the zero by under a fortieth of a cell. */
 const SLIGHT_BEND = 0.2;
 const NEGLIGIBLE_SHARE = 0.01;
@@ -44,16 +40,16 @@ function zerosBeforeCut(
 
 /** The zeros on each side of a break, or null if the edge has no break. */
 function zerosAroundCut(
-  { profile, from, to }: Edge,
+  edge: Edge,
   [before, first, last, after]: number[],
   budget: Budget,
 ): number[] | null {
-  budget.evaluations -= 4;
+  const { from, to } = edge;
+  const profile = chargedTo(budget, edge.profile);
   const { low, high, unbroken } = profile.enclose(from, to);
   if (unbroken) return null;
   if (!(low <= 0 && high >= 0)) return [];
 
-  budget.evaluations -= EVALUATIONS_PER_SEARCH;
   const sizes = [first, last].filter(Number.isFinite).map(Math.abs);
   const tolerance = NEGLIGIBLE_SHARE * Math.max(...sizes);
   const cut = findCut(profile, from, to, { tolerance, halvings: CUT_HALVINGS });
@@ -78,7 +74,10 @@ function zerosInDip({ formula }: Lattice, edge: Edge, first: number, last: numbe
   return [zeroBetween(profile, from, first, at), zeroBetween(profile, to, last, at)];
 }
 
-/** Where a formula is zero on an edge, in order. The edge needs a sample beyond each end. */
+/**
+ * Where a formula is zero on an edge, in order. The edge needs a sample beyond each end. Once the
+ * budget is spent, only signs are read.
+ */
 export function zerosOnEdge(
   lattice: Lattice,
   number: EdgeNumber,
@@ -118,6 +117,6 @@ export function zerosOnEdge(
     return [pointAt(zeroBetween(profile, from, first, to))];
   }
   if (!dips) return NONE;
-  budget.evaluations -= EVALUATIONS_PER_SEARCH;
+  budget.evaluations -= EVALUATIONS_PER_DIP;
   return zerosInDip(lattice, edge, first, last).map(pointAt);
 }

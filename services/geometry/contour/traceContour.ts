@@ -10,10 +10,12 @@ export interface Contour {
   polylines: Polyline[];
   /** Every point solves it, so there is no curve to draw. */
   isEverywhere: boolean;
+  /** It is too intricate to trace promptly, so parts may be missing. */
+  isPartial?: boolean;
 }
 
 const GRID_CELLS = 200;
-const WORK_BUDGET = 1_500_000;
+const WORK_BUDGET = 5_000_000;
 
 /** The grid overhangs by one cell, split unevenly to keep its lines off round numbers and diagonals. */
 const OVERHANG = { x: 1 / Math.E, y: Math.SQRT1_2 };
@@ -35,6 +37,7 @@ export function traceContour(
   });
 
   if (vanishesEverywhere(march.lattice)) return { polylines: [], isEverywhere: true };
-  const polylines = toPolylines(march.trace()).concat(hatchZeroAreas(march.lattice));
-  return { polylines: clipPolylines(polylines, region), isEverywhere: false };
+  const { knots, isPartial } = march.trace();
+  const polylines = toPolylines(knots).concat(hatchZeroAreas(march.lattice));
+  return { polylines: clipPolylines(polylines, region), isEverywhere: false, isPartial };
 }

@@ -1,9 +1,11 @@
 import { clamp } from '../../numbers/clamp';
 import { addSegment, clipPolylines } from '../polylines';
 import type { Profile } from '../profile';
+import { chargedTo } from '../refine/budget';
+import { withoutNoise } from '../refine/noise';
 import type { Bounds, Frame, Point, Polyline } from '../types';
 import { pixelOf } from '../viewport';
-import { pointBetween, traceColumn, type Tracing } from './traceColumn';
+import { pointBetween, pointOn, traceColumn, type Tracing } from './traceColumn';
 
 /** A stretch that is either straight, or a column one pixel wide that needs a closer look. */
 interface Piece {
@@ -18,11 +20,10 @@ const TALLEST_PIECE = 16;
 const MOST_SAG = 0.15;
 const MOST_HIDDEN = 0.5;
 
-const WORK_BUDGET = 600_000;
+const WORK_BUDGET = 2_400_000;
 
 function splitIntoPieces(profile: Profile, region: Bounds, pixel: Point): Piece[] {
   const pieces: Piece[] = [];
-  const pointAt = (x: number): Point => ({ x, y: profile.valueAt(x) });
 
   function split(from: Point, to: Point, parentHeight: number): void {
     const { low, high, unbroken } = profile.enclose(from.x, to.x);
@@ -39,7 +40,9 @@ function splitIntoPieces(profile: Profile, region: Bounds, pixel: Point): Piece[
       width <= WIDEST_PIECE &&
       rise <= TALLEST_PIECE &&
       sag <= MOST_SAG &&
-      hidden <= MOST_HIDDEN;
+      hidden <= MOST_HIDDEN &&
+      // Three samples of rounding error can fall in line by chance.
+      (width > WIDEST_PIECE / 2 || (profile.noiseAt?.(middle.x) ?? 0) <= MOST_HIDDEN * pixel.y);
 
     if (isStraight || width <= 1) {
       pieces.push({ from, to, isStraight });
@@ -50,7 +53,8 @@ function splitIntoPieces(profile: Profile, region: Bounds, pixel: Point): Piece[
   }
 
   // Uneven margins keep the samples off the round numbers where formulas break.
-  split(pointAt(region.xMin - pixel.x / Math.PI), pointAt(region.xMax + pixel.x / Math.SQRT2), 0);
+  const first = pointOn(profile, region.xMin - pixel.x / Math.PI);
+  split(first, pointOn(profile, region.xMax + pixel.x / Math.SQRT2), 0);
   return pieces;
 }
 
@@ -65,10 +69,13 @@ export function sampleCurve(profile: Profile, frame: Frame, region = frame.bound
   const overshoot = 100 * (region.yMax - region.yMin);
   const finite = (value: number): number =>
     clamp(value, region.yMin - overshoot, region.yMax + overshoot);
+  const budget = { evaluations: 0 };
+  const view = { min: region.yMin, max: region.yMax };
+  const tolerance = MOST_HIDDEN * pixel.y;
   const tracing: Tracing = {
-    profile,
-    view: { min: region.yMin, max: region.yMax },
-    tolerance: MOST_HIDDEN * pixel.y,
+    profile: chargedTo(budget, withoutNoise(profile, view, tolerance)),
+    view,
+    tolerance,
     evaluations: (WORK_BUDGET * frame.detail) / (profile.cost * columns),
     draw(from, to) {
       if (Number.isNaN(from.y) || Number.isNaN(to.y)) return;
@@ -76,9 +83,16 @@ export function sampleCurve(profile: Profile, frame: Frame, region = frame.bound
     },
   };
 
-  for (const { from, to, isStraight } of pieces) {
-    if (isStraight) tracing.draw(from, to);
-    else traceColumn(tracing, from, to);
-  }
+  let start: number | null = null;
+  pieces.forEach(({ from, to, isStraight }, index) => {
+    if (isStraight) return tracing.draw(from, to);
+    start ??= from.x;
+    budget.evaluations += tracing.evaluations;
+    // After a column that took more than its share, the next few are traced as one.
+    const next = pieces[index + 1];
+    if (budget.evaluations < 0 && next?.from === to && !next.isStraight) return;
+    traceColumn(tracing, start, to.x);
+    start = null;
+  });
   return clipPolylines(polylines, region);
 }

@@ -1,5 +1,6 @@
 import { clamp } from '../../numbers/clamp';
 import type { Profile } from '../profile';
+import { bisect } from '../refine/bisect';
 import { findCut } from '../refine/cuts';
 import type { Point, Range } from '../types';
 
@@ -14,13 +15,17 @@ export interface Tracing {
   draw(from: Point, to: Point): void;
 }
 
-const EVALUATIONS_PER_CUT = 100;
+const EVALUATIONS_PER_CUT = 400;
 const MOST_SPLITS = 3;
 const MOST_NARROWINGS = 10;
+const ISLAND_HALVINGS = 24;
+
+export function pointOn(profile: Profile, x: number): Point {
+  return { x, y: profile.valueAt(x) };
+}
 
 export function pointBetween(profile: Profile, from: Point, to: Point): Point {
-  const x = (from.x + to.x) / 2;
-  return { x, y: profile.valueAt(x) };
+  return pointOn(profile, (from.x + to.x) / 2);
 }
 
 /** The highest (`sign` 1) or lowest (−1) point, found by following the bounds. It is a true sample. */
@@ -34,8 +39,8 @@ function findExtreme(tracing: Tracing, from: Point, to: Point, sign: 1 | -1): Po
 
   let best = sign * from.y > sign * to.y ? from : to;
   let promise = promiseOf(from, to);
-  for (let halvings = clamp(evaluations / 6, 3, 40); halvings > 0; halvings--) {
-    if (Math.min(promise, edgeOfView) - sign * best.y <= tolerance) break;
+  for (let halvings = clamp(evaluations / 24, 3, 40); halvings > 0; halvings--) {
+    if (!(Math.min(promise, edgeOfView) - sign * best.y > tolerance)) break;
     const middle = pointBetween(profile, from, to);
     if (sign * middle.y > sign * best.y) best = middle;
     const onLeft = promiseOf(from, middle);
@@ -61,8 +66,39 @@ function mayBreak(profile: Profile, from: Point, to: Point): boolean {
   return !unbroken && !Number.isNaN(low);
 }
 
+function traceAroundCut(tracing: Tracing, from: Point, to: Point): void {
+  const { profile, tolerance, evaluations, draw } = tracing;
+  const halvings = clamp(evaluations / 12, 12, 32);
+  const cut = findCut(profile, from.x, to.x, { tolerance, halvings });
+  if (!cut) return draw(from, to);
+  const before = { x: cut.before.at, y: cut.before.value };
+  const after = { x: cut.after.at, y: cut.after.value };
+  // Beside a gap, all that is left of a curve may rise and fall within the column.
+  if (Number.isNaN(to.y)) return traceUnbroken(tracing, from, before);
+  if (Number.isNaN(from.y)) return traceUnbroken(tracing, after, to);
+  draw(from, before);
+  draw(after, to);
+}
+
+/** Draws what is defined between two gaps: a sliver, or a lone point like that of √(−x²). */
+function traceIsland(tracing: Tracing, from: Point, to: Point): void {
+  const { profile, tolerance, draw } = tracing;
+  const isGapFrom = (end: number) => (at: number) => Number.isNaN(profile.enclose(end, at).low);
+  const left = bisect(isGapFrom(from.x), from.x, to.x, ISLAND_HALVINGS);
+  const right = bisect(isGapFrom(to.x), to.x, from.x, ISLAND_HALVINGS);
+  const middle = pointOn(profile, (left.inside + right.inside) / 2);
+  if (left.outside < right.outside) {
+    traceAroundCut(tracing, from, middle);
+    traceAroundCut(tracing, middle, to);
+    return;
+  }
+  const { low, high } = profile.enclose(left.inside, right.inside);
+  const point = { x: middle.x, y: low };
+  if (high - low <= tolerance) draw(point, point);
+}
+
 function traceParts(tracing: Tracing, from: Point, to: Point, splits: number): void {
-  const { profile, view, tolerance, evaluations, draw } = tracing;
+  const { profile, view, tolerance, draw } = tracing;
   const { low, high, unbroken } = profile.enclose(from.x, to.x);
   if (!(high >= view.min && low <= view.max)) return;
   if (unbroken) return traceUnbroken(tracing, from, to);
@@ -77,17 +113,13 @@ function traceParts(tracing: Tracing, from: Point, to: Point, splits: number): v
     return;
   }
 
-  const cut = findCut(profile, from.x, to.x, {
-    tolerance,
-    halvings: clamp(evaluations / 3, 12, 32),
-  });
-  if (!cut) return draw(from, to);
-  draw(from, { x: cut.before.at, y: cut.before.value });
-  draw({ x: cut.after.at, y: cut.after.value }, to);
+  if (Number.isNaN(from.y) && Number.isNaN(to.y)) traceIsland(tracing, from, to);
+  else traceAroundCut(tracing, from, to);
 }
 
 /** Draws all that a curve does within one column of pixels: its spikes, swings and breaks. */
-export function traceColumn(tracing: Tracing, from: Point, to: Point): void {
-  const splits = Math.min(Math.log2(tracing.evaluations / EVALUATIONS_PER_CUT), MOST_SPLITS);
-  traceParts(tracing, from, to, splits);
+export function traceColumn(tracing: Tracing, from: number, to: number): void {
+  const { profile, evaluations } = tracing;
+  const splits = Math.min(Math.log2(evaluations / EVALUATIONS_PER_CUT), MOST_SPLITS);
+  traceParts(tracing, pointOn(profile, from), pointOn(profile, to), splits);
 }

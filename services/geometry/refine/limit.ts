@@ -18,11 +18,14 @@ export function limitAt(
   tolerance: number,
 ): number {
   const nearest = Math.abs(across - edge) * APPROACH ** 2;
-  let value = profile.valueAt(from);
+  // A trend takes three steps to show, so a start that is too near the break is moved back.
+  const runUp = Math.sign(edge - across) * Math.max(Math.abs(from - edge), nearest * APPROACH ** 3);
+  let value = profile.valueAt(edge + runUp);
+  if (!Number.isFinite(value)) return profile.valueAt(edge);
   let step = NaN;
   let stepBefore = NaN;
   let settled: number | null = null;
-  for (let left = (from - edge) / APPROACH; Math.abs(left) > nearest; left /= APPROACH) {
+  for (let left = runUp / APPROACH; Math.abs(left) > nearest; left /= APPROACH) {
     const next = profile.valueAt(edge + left);
     if (!Number.isFinite(next)) return settled ?? (Number.isNaN(next) ? value : next);
     stepBefore = step;

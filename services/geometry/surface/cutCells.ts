@@ -13,7 +13,7 @@ export interface RimPoint {
   corner: number;
 }
 
-/** A convex part of a cell, anticlockwise. A number is a sampled corner. */
+/** A part of a cell, as an anticlockwise fan from its first point. A number is a sampled corner. */
 export type Patch = (number | RimPoint)[];
 
 /** Where two breaks cross, as on a staircase, a corner's sheet is a rectangle. This is its far corner. */
@@ -36,6 +36,8 @@ function farCorner(
 /** The separate sheets in a cell with cut edges: each is a run of corners between two cuts. */
 export function patchesOf(samples: SurfaceSamples, cell: number): Patch[] {
   const corners = cornersOfCell(samples, cell);
+  const pole = samples.poles.get(cell);
+  if (pole) return [[{ ...pole, id: cell + 0.5, corner: cell }, ...corners, cell]];
   const edges = edgesOfCell(samples, cell);
   const cutSides = [0, 1, 2, 3].filter((side) => samples.cuts.has(edges[side]));
 

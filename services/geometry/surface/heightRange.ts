@@ -1,6 +1,6 @@
 import { roundToStep } from '../../numbers/round';
 import { cornerAt } from '../lattice';
-import { isGap, MAX_PLOTTED_VALUE } from '../limits';
+import { MAX_PLOTTED_VALUE } from '../limits';
 import { descend } from '../refine/descend';
 import { ticksOf } from '../space/box';
 import { bulkOf } from '../spread';
@@ -21,6 +21,8 @@ const FLAT_SHARE = 1e-9;
 const POLE_TAIL_SHARE = 0.04;
 /** Growth is clipped once it would flatten the rest of the surface this many times over. */
 const RUNAWAY_RATIO = 10;
+/** Over a wide domain, the bulk of eˣ lies below 10⁻⁷⁰. */
+const LEAST_GROWTH_SHOWN = 1e-5;
 
 /** The indices of the lowest and highest samples that are not gaps; −1 if all are. */
 function extremeCorners(values: Float64Array): Range {
@@ -69,15 +71,40 @@ function whatLiesBeyond(
   return Number.isFinite(side === 'max' ? high : low) ? 'growth' : 'pole';
 }
 
-function withRims({ cuts }: SurfaceSamples, { min, max }: Range): Range {
-  for (const { before, after } of cuts.values()) {
-    for (const { value } of [before, after]) {
-      if (isGap(value)) continue;
-      min = Math.min(min, value);
-      max = Math.max(max, value);
-    }
+/** The range widened to hold the rims, and clipped where one runs off without end. */
+function withRims({ cuts, poles }: SurfaceSamples, { min, max }: Range): HeightRange {
+  const clipped = new Set<Side>();
+  function reach(value: number): void {
+    if (Math.abs(value) > MAX_PLOTTED_VALUE) clipped.add(value > 0 ? 'max' : 'min');
+    else if (value < min) min = value;
+    else if (value > max) max = value;
   }
-  return { min, max };
+  cuts.forEach(({ before, after }) => {
+    reach(before.value);
+    reach(after.value);
+  });
+  poles.forEach(({ z }) => reach(z));
+  return { min, max, clipped: [...clipped] };
+}
+
+/** Where to cut off a pole or growth, or null if the samples show the shape as they are. */
+function heightOfCut(
+  values: Float64Array,
+  sampled: Range,
+  side: Side,
+  beyond: 'pole' | 'growth',
+): number | null {
+  const bulk = bulkOf(values, beyond === 'pole' ? POLE_TAIL_SHARE : 0.25);
+  const margin = beyond === 'pole' ? 0 : LEAST_GROWTH_SHOWN * (sampled.max - sampled.min);
+  const kept = {
+    min: Math.max(bulk.min - margin, sampled.min),
+    max: Math.min(bulk.max + margin, sampled.max),
+  };
+  const keptSpan = kept.max - kept.min;
+  const allowedExcess = beyond === 'pole' ? 0 : RUNAWAY_RATIO * keptSpan;
+  if (!(keptSpan > 0) || Math.abs(sampled[side] - kept[side]) <= allowedExcess) return null;
+  const step = tidyStep(keptSpan / 10);
+  return roundToStep(kept[side] + (side === 'max' ? -step : step) / 2, step);
 }
 
 function heightsOf(samples: SurfaceSamples): HeightRange | null {
@@ -91,18 +118,13 @@ function heightsOf(samples: SurfaceSamples): HeightRange | null {
     .every(({ x, y }) => formula.vanishesAt(x, y));
   if (isZero && span < FLAT_SHARE) return { min: 0, max: 0, clipped: [] };
 
-  const range: HeightRange = { ...withRims(samples, sampled), clipped: [] };
+  const range = withRims(samples, sampled);
   if (span <= FLAT_SHARE * Math.abs(sampled.max)) return range;
   for (const side of SIDES) {
     const beyond = whatLiesBeyond(samples, corners[side], side, span);
-    if (beyond === 'summit') continue;
-    const bulk = bulkOf(values, beyond === 'pole' ? POLE_TAIL_SHARE : 0.25);
-    const kept = { min: Math.max(bulk.min, sampled.min), max: Math.min(bulk.max, sampled.max) };
-    const keptSpan = kept.max - kept.min;
-    const isRunaway = Math.abs(sampled[side] - kept[side]) > RUNAWAY_RATIO * keptSpan;
-    if (!(keptSpan > 0) || (beyond === 'growth' && !isRunaway)) continue;
-    const step = tidyStep(keptSpan / 10);
-    range[side] = roundToStep(kept[side] + (side === 'max' ? -step : step) / 2, step);
+    const cut = beyond === 'summit' ? null : heightOfCut(values, sampled, side, beyond);
+    if (cut === null) continue;
+    range[side] = cut;
     range.clipped.push(side);
   }
   return range;

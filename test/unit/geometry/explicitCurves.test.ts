@@ -58,6 +58,9 @@ const CURVES: [string, Arc[]][] = [
   ['e^(1/x)', branches((x) => exp(1 / x), AT_ZERO)],
   ['sec(3x)', branches((x) => 1 / cos(3 * x), every(PI / 3, PI / 6))],
   ['x floor(x)', branches((x) => x * floor(x), every(1))],
+  ['sqrt(x^2(x-1))', [() => [0, 0], graph((x) => x * sqrt(abs(x - 1)), 1)]],
+  ['sqrt(2x-x^2-1.001)', []],
+  ['sqrt(1-10^6(x-1)^2)', [(t) => [1 + cos(PI * t) / 1000, sin(PI * t)]]],
   ['x ln(x)', [graph((x) => x * log(x), 1e-300)]],
   [
     'sin(x)-3exp(-10^8(x-1)^2)',
@@ -79,6 +82,8 @@ test.each<[string, number[], Arc[]]>([
   ['(x-0.5)^2+0.5', [-1.5, 3.5, -1, 2], [graph((x) => (x - 0.5) ** 2 + 0.5)]],
   ['ln(x)', [-300, 300, -500, 500], [(t) => [exp(-600 + 606 * t), -600 + 606 * t]]],
   ['sqrt(x^2-1)', [0.995, 1.005, -0.005, 0.005], [(t) => [sqrt(1 + t * t), t]]],
+  ['1/(x^2-1)', [-500, 500, -500, 500], branches((x) => 1 / (x * x - 1), [-500, -1, 1, 500])],
+  ['(x^3-3x^2+3x-1)/(x-1)^3', [0.95, 1.05, 0.95, 1.05], [graph(() => 1)]],
 ])('y = %s is right in the window %j', (text, [xMin, xMax, yMin, yMax], arcs) => {
   const frame = { ...DEFAULT_FRAME, bounds: { xMin, xMax, yMin, yMax } };
   expect(inkFaults(draw(text, frame), arcs, frame)).toEqual(NO_FAULTS);
@@ -86,6 +91,15 @@ test.each<[string, number[], Arc[]]>([
 
 test.each(['sin(x)/x', 'tanh(200x)', 'x^(1/3)', '(x^2-1)/(x-1)'])('y = %s is one line', (text) => {
   for (const frame of testFrames(7)) expect(draw(text, frame)).toHaveLength(1);
+});
+
+test('rounding error beside a removable point is left out, not drawn', () => {
+  const frame = frameAbout(0, 1 / 6, 0.005);
+  const polylines = draw('(e^x-1-x-x^2/2)/x^3', frame);
+  const series = (x: number) => 1 / 6 + x / 24;
+  const sides = [graph(series, -1, -3e-4), graph(series, 3e-4, 1)];
+  expect(inkFaults(polylines, [graph(series)], frame).stray).toEqual([]);
+  expect(inkFaults(polylines, sides, frame).missing).toEqual([]);
 });
 
 test('a wave finer than the pixels fills its band', () => {

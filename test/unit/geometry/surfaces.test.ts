@@ -3,7 +3,7 @@ import { extent, range, sum } from 'd3-array';
 import { remnantOf } from '@/services/geometry/coverage';
 import { DEFAULT_DOMAIN } from '@/services/geometry/limits';
 import { heightRangeOf } from '@/services/geometry/surface/heightRange';
-import { sampleSurface } from '@/services/geometry/surface/sampleSurface';
+import { isCrowded, sampleSurface } from '@/services/geometry/surface/sampleSurface';
 import { surfaceMesh } from '@/services/geometry/surface/surfaceMesh';
 
 import { compiled } from '../../support/formulas';
@@ -76,6 +76,19 @@ describe.each(DOMAINS)('from $xMin to $xMax', (domain) => {
     expect(covered).toBeGreaterThan(0.999);
   });
 
+  test.each([
+    ['x+y+0.001/(x^2+y^2)', 'max'],
+    ['x+0.001/y^2', 'max'],
+    ['x+ln(x^2+y^2)/10', 'min'],
+    ['ln(x+0.0001)', 'min'],
+  ] as const)('z = %s runs off the box at its pole, however faint', (text, side) => {
+    const { heights, corners } = draw(text, domain);
+    const sign = side === 'max' ? 1 : -1;
+    const span = heights.max - heights.min;
+    expect(heights.clipped).toEqual([side]);
+    expect(corners.some(({ z }) => sign * (z - heights[side]) > 10 * span)).toBe(true);
+  });
+
   test('a staircase is whole, level treads', () => {
     const { triangles, covered } = draw('floor(x)+floor(y)', domain);
     expect(triangles.filter(([a, b, c]) => a.z !== b.z || b.z !== c.z)).toEqual([]);
@@ -110,6 +123,26 @@ describe.each(DOMAINS)('from $xMin to $xMax', (domain) => {
     const [lowest = 0, highest = 0] = extent(corners, ({ z }) => z);
     expect((highest - lowest) / (heights.max - heights.min)).toBeLessThan(1e-6);
   });
+});
+
+test('jumps closer together than the samples get no ramps, and are reported', () => {
+  const { triangles, samples } = draw('mod(floor(15x),4)');
+  expect(triangles.length).toBeGreaterThan(1000);
+  expect(isCrowded(samples)).toBe(true);
+  expect(isCrowded(draw('tan(xy)').samples)).toBe(false);
+  expect(triangles.filter(([a, b, c]) => a.z !== b.z || b.z !== c.z)).toEqual([]);
+});
+
+test('a surface gets fewer cells only when it has too many breaks to follow', () => {
+  const cellsOf = (text: string) =>
+    sampleSurface(compiled(text), DEFAULT_DOMAIN, 150).xs.length - 1;
+  expect(cellsOf('tan(xy)')).toBe(150);
+  expect(cellsOf('tan(99xy)')).toBeLessThan(40);
+});
+
+test('growth over the widest domain is clipped at a readable height', () => {
+  const { heights } = draw('e^x', { xMin: -500, xMax: 500, yMin: -500, yMax: 500 });
+  expect(heights.max).toBeGreaterThan(1e-6);
 });
 
 test('a surface is undefined when over 90% of it is gaps', () => {
