@@ -33,7 +33,7 @@ export const RegionCard = memo(function RegionCard({ region, axis }: Props): Rea
   );
   const { frame } = view;
   return (
-    <Card title={`The region that turns about the ${axis}-axis`}>
+    <Card title={`The region that turns about the ${axis}-axis`} style={styles.card}>
       <View style={styles.plot}>
         <Plot2D
           view={view}
@@ -59,5 +59,6 @@ export const RegionCard = memo(function RegionCard({ region, axis }: Props): Rea
 });
 
 const styles = StyleSheet.create({
+  card: { backgroundColor: colors.background },
   plot: { height: 300 },
 });

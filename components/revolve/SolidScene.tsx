@@ -20,12 +20,14 @@ interface Props {
   remnant: Remnant | null;
 }
 
-function layersOf({ mesh, rims, region, curve, axisLine }: Solid, inkScale: number): Layer[] {
+function layersOf(
+  { mesh, rims, region, strips, curve, axisLine }: Solid,
+  inkScale: number,
+): Layer[] {
   return [
-    // Under the glass as well as over it, or the colours behind would turn it grey.
-    { type: 'sheet', corners: region, color: colors.lime, opacity: 1 },
+    { type: 'sheet', corners: region, color: colors.lime, opacity: 0.45 },
     { type: 'solid', mesh },
-    { type: 'sheet', corners: region, color: colors.lime, opacity: 0.3 },
+    { type: 'lines', lines: strips, color: colors.lime, width: inkScale },
     { type: 'lines', lines: rims, color: colors.text, width: 0.6 * inkScale, glows: true },
     { type: 'lines', lines: [axisLine], color: colors.amber, width: 1.5 * inkScale, glows: true },
     { type: 'lines', lines: curve, color: colors.lime, width: 2.5 * inkScale, glows: true },

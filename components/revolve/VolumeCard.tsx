@@ -11,6 +11,7 @@ import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { colors, space } from '../ui/theme';
 import { useIsCramped } from '../ui/useIsCramped';
+import { useLayout } from '../ui/useLayout';
 import { VolumeMethod } from './VolumeMethod';
 import { VolumeValue } from './VolumeValue';
 
@@ -23,13 +24,14 @@ interface Props {
 }
 
 export function VolumeCard({ revolution, curve, typed, needs }: Props): ReactNode {
+  const { isShort } = useLayout();
   const isCramped = useIsCramped();
   const a = useParsed(typed.a, 'constant').tree;
   const b = useParsed(typed.b, 'constant').tree;
   const volume = useMemo(() => revolution && volumeOf(revolution), [revolution]);
   const isReady = !needs && revolution && volume !== null && curve && a && b;
   return (
-    <Card style={[styles.card, isCramped ? styles.cramped : styles.whole]}>
+    <Card style={[styles.card, isShort && styles.short, isCramped && styles.cramped]}>
       {isReady ? (
         <>
           {!isCramped && <VolumeMethod revolution={revolution} curve={curve} a={a} b={b} />}
@@ -37,7 +39,7 @@ export function VolumeCard({ revolution, curve, typed, needs }: Props): ReactNod
         </>
       ) : (
         <Text color={colors.muted} style={styles.waiting}>
-          {needs} to see the volume.
+          {needs}, and the volume appears here.
         </Text>
       )}
     </Card>
@@ -45,8 +47,8 @@ export function VolumeCard({ revolution, curve, typed, needs }: Props): ReactNod
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, justifyContent: 'center' },
-  whole: { minHeight: 142, paddingBottom: space.xs },
-  cramped: { minHeight: 48, paddingVertical: 0 },
+  card: { minHeight: 142, gap: 0, justifyContent: 'center', paddingBottom: space.xs },
+  short: { minHeight: 108, paddingTop: 0, paddingBottom: 0 },
+  cramped: { minHeight: 48, paddingTop: 0, paddingBottom: 0 },
   waiting: { textAlign: 'center' },
 });

@@ -14,6 +14,7 @@ import {
 import { Typeset } from '../formula/Typeset';
 import { Text } from '../ui/Text';
 import { colors } from '../ui/theme';
+import { useLayout } from '../ui/useLayout';
 
 interface Props extends Written {
   revolution: Revolution;
@@ -30,11 +31,14 @@ const SHELL_TITLES: Record<Overlap, string> = {
 export const VolumeMethod = memo(function VolumeMethod(props: Props): ReactNode {
   const { revolution, ...written } = props;
   const integral = volumeIntegral(revolution, written);
+  const hasTitle = !useLayout().isShort || integral.overlap !== 'none';
   return (
     <>
-      <Text variant="label" color={colors.muted}>
-        {revolution.axis === 'x' ? 'Volume by discs' : SHELL_TITLES[integral.overlap]}
-      </Text>
+      {hasTitle && (
+        <Text variant="label" color={colors.muted}>
+          {revolution.axis === 'x' ? 'Volume by discs' : SHELL_TITLES[integral.overlap]}
+        </Text>
+      )}
       <ScrollView horizontal tabIndex={0} style={styles.scroll} contentContainerStyle={styles.line}>
         <Typeset
           testID="volume-integral"

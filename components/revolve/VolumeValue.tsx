@@ -24,7 +24,7 @@ const REASONS: Record<NoIntegral, { verdict: string; cause: string }> = {
   undefined: { verdict: 'No volume', cause: 'The curve is undefined on part of the interval' },
   unsettled: {
     verdict: 'No volume found',
-    cause: 'The integral diverges or is too hard to find to six figures',
+    cause: 'The integral does not settle to six figures',
   },
 };
 

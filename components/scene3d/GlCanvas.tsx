@@ -48,15 +48,20 @@ function LiveCanvas({ shot, canvas }: { shot: Shot; canvas: Size }): ReactNode {
   const [redraws, redraw] = useReducer((count: number) => count + 1, 0);
   const stage = useRef<Stage | null>(null);
 
-  useLayoutEffect(() => {
-    stage.current = context && new Stage(context.gl);
-    return () => stage.current?.dispose();
-  }, [context]);
+  useLayoutEffect(
+    () => () => {
+      stage.current?.dispose();
+      stage.current = null;
+    },
+    [context],
+  );
 
   useLayoutEffect(() => {
-    // iOS stalls GL calls while the app is not active.
+    // iOS stalls GL queries while the app is not active, and a new stage makes many.
     const isAway = AppState.currentState === 'background' || AppState.currentState === 'inactive';
-    if (!isAway) stage.current?.draw(shot);
+    if (!context || isAway) return;
+    stage.current ??= new Stage(context.gl);
+    stage.current.draw(shot);
   }, [context, shot, redraws]);
 
   useEffect(() => {

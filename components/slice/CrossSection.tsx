@@ -9,7 +9,7 @@ import { SaveButton } from '../favorites/SaveButton';
 import { BackHeader } from '../navigation/BackHeader';
 import { useFullSurfaces } from '../scene3d/useSurfaces';
 import { Screen } from '../ui/Screen';
-import { useLayout } from '../ui/useLayout';
+import { useIsCramped } from '../ui/useIsCramped';
 import { PlaneControls } from './PlaneControls';
 import { SectionViews } from './SectionViews';
 
@@ -21,6 +21,7 @@ interface Props {
 export const TITLE = 'Cross Section';
 
 export const CrossSection = memo(function CrossSection({ tree, formula }: Props): ReactNode {
+  const isCramped = useIsCramped();
   const [expression, edit] = useExpression('slice');
   const { domain, resolution, plane } = expression.params;
   const surfaces = useMemo(() => [{ formula }], [formula]);
@@ -33,7 +34,7 @@ export const CrossSection = memo(function CrossSection({ tree, formula }: Props)
 
   return (
     <Screen
-      isStacked={useLayout().isLarge}
+      isStacked={!isCramped}
       header={
         <BackHeader title={TITLE}>
           <SaveButton plot={{ expression, compareWith: null }} />

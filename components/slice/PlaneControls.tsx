@@ -30,8 +30,9 @@ const SEGMENTS = PLANE_TYPES.map((type) => ({ value: type, label: `${type} = c` 
 const SYMBOL = italic('c');
 
 export function PlaneControls({ box, plane, onChange }: Props): ReactNode {
-  const { isLarge } = useLayout();
+  const { isLarge, isWide } = useLayout();
   const isCramped = useIsCramped();
+  const isOneRow = (isLarge || isWide) && !isCramped;
   const { min, max, step } = notchesOf(axisAcross(box, plane.type));
   const reading = readNumber(plane.typed);
   const error = reading.value === null ? (reading.error ?? 'Type a value for c') : null;
@@ -45,13 +46,13 @@ export function PlaneControls({ box, plane, onChange }: Props): ReactNode {
   }
 
   return (
-    <View style={isLarge ? styles.row : styles.column}>
+    <View style={isOneRow ? styles.row : styles.column}>
       {!isCramped && (
-        <View style={isLarge && styles.types}>
+        <View style={isOneRow && styles.types}>
           <Segmented label="Plane" segments={SEGMENTS} value={plane.type} onChange={turnTo} />
         </View>
       )}
-      <View style={isLarge && styles.slider}>
+      <View style={isOneRow && styles.slider}>
         <SliderField
           key={plane.type}
           testID="field-c"
@@ -73,7 +74,7 @@ export function PlaneControls({ box, plane, onChange }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   column: { gap: space.sm },
-  row: { flexDirection: 'row', gap: space.xl, paddingVertical: space.sm },
+  row: { flexDirection: 'row', gap: space.xl },
   types: { width: 300 },
   slider: { flex: 1 },
 });

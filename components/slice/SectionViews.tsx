@@ -29,7 +29,7 @@ export function SectionViews({ description, section, typedC, surface }: Props): 
   const { isWide, isShort } = useLayout();
   const isCramped = useIsCramped();
   const isSideBySide = isWide || (isShort && isCramped);
-  const hasRoom = isWide || !(isShort || isCramped);
+  const hasRoom = !isShort && !isCramped;
   const detail = useDetail();
   const traced = useMemo(() => traceWholeSection(section, detail), [section, detail]);
   const equations = sectionEquations(section, typedC);

@@ -1,4 +1,4 @@
-import { minus, negated, numeral, over, plus, times } from './build';
+import { dotted, minus, negated, numeral, over, plus, times } from './build';
 import { compile } from './evaluation/compile';
 import { childrenOf, mentions, type Tree, type TreeOf, type Variable } from './tree';
 
@@ -32,8 +32,10 @@ function tidyProduct(left: Tree, right: Tree): Tree {
   if (right.type === 'negate') return opposite(tidyProduct(left, right.operand));
   if (right.type === 'number' && left.type !== 'number') return tidyProduct(right, left);
   if (equals(left, 1)) return right;
-  // Zero times something undefined is still undefined.
-  if (equals(left, 0) && compile(right).enclose(-FAR, FAR, -FAR, FAR).unbroken) return left;
+  if (equals(left, 0)) {
+    // Zero times something undefined is still undefined.
+    return compile(right).enclose(-FAR, FAR, -FAR, FAR).unbroken ? left : dotted(left, right);
+  }
   if (right.type === 'binary' && right.operator === '*') {
     const coefficient = workedOut(times(left, right.left));
     if (coefficient) return tidyProduct(coefficient, right.right);

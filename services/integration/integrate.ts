@@ -2,6 +2,7 @@ import { bisectLeft, bisectRight, pairs } from 'd3-array';
 
 import type { Profile } from '../geometry/profile';
 import type { Range } from '../geometry/types';
+import { clamp } from '../numbers/clamp';
 import { type Break, findBreaks, grainOf } from './breaks';
 import { type Effort, type Estimate, quadrature, totalOf } from './quadrature';
 import { sumOfSeries } from './series';
@@ -32,7 +33,7 @@ const NEAREST_APPROACH = 1e-10;
 const GRAINS_PER_POINT = 16;
 
 function stopsOf(breaks: Break[], range: Range): Stop[] {
-  const plain = (at: number): Stop => ({ at, isSingular: false });
+  const plain = (at: number): Stop => ({ at: clamp(at, range.min, range.max), isSingular: false });
   const inner = breaks.flatMap(({ min, max, singularity }) =>
     singularity === null ? [plain(min), plain(max)] : { at: singularity, isSingular: true },
   );

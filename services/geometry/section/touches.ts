@@ -1,23 +1,29 @@
 import type { CompiledFormula } from '../../formula/evaluation/compile';
 import { cornerAt, evenSteps, sampleLattice } from '../lattice';
-import { nearestOnPolylines } from '../polylines';
+import { nearestOnPolylines, pointsOf, polylineOf } from '../polylines';
 import type { Profile } from '../profile';
 import type { Bounds, Frame, Polyline } from '../types';
-import { pixelOf } from '../viewport';
+import { boundsAround, centreOf, pixelOf, spansOf } from '../viewport';
 
 const BORDER_STEPS = 200;
 /** Only values this small are worth the full test for zero. */
 const NEARLY_ZERO = 1e-6;
 const SAME_PLACE_PIXELS = 3;
+const MOST_SCRAP_POINTS = 8;
 
-const HALVINGS = 44;
+/** Any closer, and rounding would smear a point into a stretch. */
+const HALVINGS = 24;
+const POINT_HEIGHT_SHARE = 1e-3;
 const MOST_POINTS = 64;
 
-/** What clipping leaves of a curve that only grazes the region is a point. */
-export function pointIfTiny(line: Polyline, frame: Frame): Polyline {
-  const { x, y } = pixelOf(frame);
-  const isTiny = line.every((value, i) => Math.abs(value - line[i % 2]) < (i % 2 === 0 ? x : y));
-  return isTiny ? line.slice(0, 2) : line;
+/** What clipping leaves of a curve that only grazes the region stands for one point. */
+function pointIfScrap(line: Polyline, frame: Frame): Polyline {
+  if (line.length > 2 * MOST_SCRAP_POINTS) return line;
+  const around = boundsAround(pointsOf(line));
+  const spans = spansOf(around);
+  const pixel = pixelOf(frame);
+  const pixels = Math.hypot(spans.x / pixel.x, spans.y / pixel.y);
+  return pixels <= SAME_PLACE_PIXELS ? polylineOf([centreOf(around)]) : line;
 }
 
 /** Runs of zeros along one side of a rectangle. */
@@ -36,8 +42,8 @@ function zerosAlong(formula: CompiledFormula, xs: Float64Array, ys: Float64Array
   return runs;
 }
 
-/** Where formula = 0 meets a region only on its border, as a bowl's top does at its four corners. */
-export function touchesOnBorder(
+/** A traced curve, and the zeros on the region's border that it lacks, such as a bowl's four top corners. */
+export function withBorderTouches(
   formula: CompiledFormula,
   frame: Frame,
   { xMin, xMax, yMin, yMax }: Bounds,
@@ -49,12 +55,12 @@ export function touchesOnBorder(
     ...[yMin, yMax].flatMap((y) => zerosAlong(formula, xs, Float64Array.of(y))),
     ...[xMin, xMax].flatMap((x) => zerosAlong(formula, Float64Array.of(x), ys)),
   ];
-  const touches = runs.filter((run) => run.length > 2);
-  for (const [x, y] of runs.filter((run) => run.length === 2)) {
-    const { pixels } = nearestOnPolylines([...traced, ...touches], { x, y }, frame);
-    if (pixels > SAME_PLACE_PIXELS) touches.push([x, y]);
+  const lines = traced.map((line) => pointIfScrap(line, frame));
+  for (const run of runs.sort((a, b) => b.length - a.length)) {
+    const middle = centreOf(boundsAround(pointsOf(run)));
+    if (nearestOnPolylines(lines, middle, frame).pixels > SAME_PLACE_PIXELS) lines.push(run);
   }
-  return touches;
+  return lines;
 }
 
 /** The points of a profile that is defined only at points, as where a plane grazes a dome's rim. */
@@ -76,6 +82,6 @@ export function lonePoints(profile: Profile, { xMin, xMax, yMin, yMax }: Bounds)
     .filter((start, index) => !(start - starts[index - 1] < 2 * width))
     .flatMap((start) => {
       const { low, high } = profile.enclose(start, start + width);
-      return high - low < NEARLY_ZERO * (yMax - yMin) ? [[start, low]] : [];
+      return high - low < POINT_HEIGHT_SHARE * (yMax - yMin) ? [[start, low]] : [];
     });
 }

@@ -5,11 +5,12 @@ import { type Contour, traceContour } from '../contour/traceContour';
 import { sampleCurve } from '../curve/sampleCurve';
 import { FULL_DETAIL } from '../detail';
 import { evenSteps } from '../lattice';
+import { isGap } from '../limits';
 import { alongX, alongY, type Profile } from '../profile';
 import type { Box } from '../space/types';
 import type { Bounds, Frame } from '../types';
 import { type CuttingPlane, faceOf, isInBox, sectionViewport } from './planes';
-import { lonePoints, pointIfTiny, touchesOnBorder } from './touches';
+import { lonePoints, withBorderTouches } from './touches';
 
 /** A surface z = f(x, y) over the floor of its box, and a plane through it. */
 export interface Section {
@@ -27,9 +28,7 @@ const NOTHING: Contour = { polylines: [], isEverywhere: false };
 function levelCurve({ tree, plane }: Section, frame: Frame, region: Bounds): Contour {
   const height = compile(minus(tree, numeral(plane.c)));
   const contour = traceContour(height, frame, region);
-  const polylines = contour.polylines.map((line) => pointIfTiny(line, frame));
-  const touches = touchesOnBorder(height, frame, region, polylines);
-  return { ...contour, polylines: [...polylines, ...touches] };
+  return { ...contour, polylines: withBorderTouches(height, frame, region, contour.polylines) };
 }
 
 function profileOf({ formula, plane }: Section): Profile {
@@ -69,5 +68,7 @@ export function isCutBeyondBox(section: Section): boolean {
   const { box, plane } = section;
   if (plane.type === 'z' || !isInBox(box, plane)) return false;
   const { xMin, xMax } = faceOf(box, plane.type);
-  return evenSteps(xMin, xMax, PROBES).map(profileOf(section).valueAt).some(Number.isFinite);
+  return evenSteps(xMin, xMax, PROBES)
+    .map(profileOf(section).valueAt)
+    .some((z) => !isGap(z));
 }

@@ -1,7 +1,6 @@
-import { extent, pairs } from 'd3-array';
+import { extent, pairs, range } from 'd3-array';
 
 import { survey } from '../../integration/survey';
-import { clamp } from '../../numbers/clamp';
 import { evenSteps } from '../lattice';
 import { isGap, MAX_PLOTTED_VALUE } from '../limits';
 import type { Profile } from '../profile';
@@ -13,17 +12,22 @@ import { mirrored, type Revolution } from './revolution';
 
 /** A prime, so that breaks at round numbers fall inside cells. */
 const CELLS = 251;
+const PROBES = 16;
 const HALVINGS = 30;
 const POLE_TAIL_SHARE = 0.04;
 /** Heights below this are what rounding leaves of a curve that is really y = 0. */
 const ROUNDING_NOISE = 1e-15;
 
-/** The values that the curve approaches on either side of a break between two places. */
+/** The values that the curve approaches beside a break in a cell, or takes across it if it is whole. */
 function limitsWithin(curve: Profile, { min, max }: Range): number[] {
   const ends = [min, max].map((x) => Math.abs(curve.valueAt(x))).filter(Number.isFinite);
   const tolerance = Math.max(0, ...ends) / 100;
   const cut = findCut(curve, min, max, { tolerance, halvings: HALVINGS });
-  return cut ? [cut.before.value, cut.after.value] : [];
+  if (cut) return [cut.before.value, cut.after.value];
+  // Off the round numbers, where a removable point is likely to be.
+  return range(1 / Math.PI, PROBES).map((step) =>
+    curve.valueAt(min + ((max - min) * step) / PROBES),
+  );
 }
 
 /** The heights that the region covers: all of them, unless a pole would flatten the rest. */
@@ -41,7 +45,8 @@ export function heightsOf(revolution: Revolution): HeightRange {
     (x) => !unbounded.some(({ min, max }) => x > min && x < max),
   );
   const limits = unbounded.flatMap((cell) => limitsWithin(curve, cell));
-  const [min = 0, max = 0] = extent([0, ...places.map(curve.valueAt), ...limits]);
+  const samples = places.map(curve.valueAt).filter(Number.isFinite);
+  const [min = 0, max = 0] = extent([0, ...samples, ...limits]);
   const heights: HeightRange = { min, max, clipped: [] };
   const bulk = bulkOf(edges.map(curve.valueAt), POLE_TAIL_SHARE);
 
@@ -50,7 +55,7 @@ export function heightsOf(revolution: Revolution): HeightRange {
     if (!isGap(heights[side])) continue;
     const hasPole = limits.some((limit) => isGap(limit) && limit * heights[side] > 0);
     const reach = hasPole ? Math.max(Math.abs(bulk[side]), (bulk.max - bulk.min) / 4) : Infinity;
-    const tidyReach = Number(clamp(reach, 0, MAX_PLOTTED_VALUE).toPrecision(1));
+    const tidyReach = Number(Math.min(reach, MAX_PLOTTED_VALUE).toPrecision(1));
     heights[side] = Math.sign(heights[side]) * tidyReach;
     heights.clipped.push(side);
   }

@@ -10,8 +10,8 @@ export const TURN_STEPS = 64;
 
 const STEPS_PER_MESH_LINE = 4;
 const MESH_LINES_PER_UNIT = 5;
-/** The part of the colour ramp that runs along the axis. */
-const SHADES = { middle: 0.46, reach: 0.36 };
+/** The part of the colour ramp that runs from the bottom of the box to its top. */
+const SHADES = { middle: 0.46, reach: 0.32 };
 /** The cosine of the sharpest bend that is shaded as smooth. */
 const SMOOTH_BEND = 0.85;
 const SHORTEST_EDGE = 1e-5;
@@ -117,7 +117,7 @@ function meshOf(rings: Ring[], axis: Axis): Mesh {
       writeTurned(normals, offset, normal, step, axis);
       paint[offset] = step / STEPS_PER_MESH_LINE;
       paint[offset + 1] = distance * MESH_LINES_PER_UNIT;
-      paint[offset + 2] = SHADES.middle + SHADES.reach * place.along;
+      paint[offset + 2] = SHADES.middle + SHADES.reach * positions[offset + 2];
     }
   }
   return { positions, normals, paint, indices: bandsBetween(rings) };

@@ -1,5 +1,7 @@
 import { pairs } from 'd3-array';
 
+import { clamp } from '../../numbers/clamp';
+import { evenSteps } from '../lattice';
 import { polylineOf } from '../polylines';
 import { toBox } from '../space/box';
 import type { Box, Mesh, SpaceLine, Triple } from '../space/types';
@@ -30,11 +32,14 @@ export interface Solid {
   axisLine: SpaceLine;
   /** Three corners for each triangle of the region that is turned. */
   region: Triple[];
+  /** Lines across the region: the radii of discs, or the heights of shells. */
+  strips: SpaceLine[];
   flat: FlatRegion;
 }
 
 /** The axis runs a little beyond the box, by this share of the box's longest side. */
 const AXIS_OVERHANG = 0.2;
+const STRIPS = 16;
 const FLAT_ROOM = 1.3;
 /** A flat region more slender than this is stretched to fill its view. */
 const MOST_SLENDER = 4;
@@ -47,6 +52,13 @@ function trianglesUnder(outline: Outline): Point[] {
       const foot = { x: from.x, y: 0 };
       return [foot, from, to, foot, to, { x: to.x, y: 0 }];
     });
+}
+
+function stripsOf({ curve, interval }: Revolution, heights: Range): Point[][] {
+  return Array.from(evenSteps(interval.min, interval.max, STRIPS))
+    .map((x) => ({ x, y: clamp(curve.valueAt(x), heights.min, heights.max) }))
+    .filter(({ y }) => Math.abs(y) > 0)
+    .map((top) => [{ x: top.x, y: 0 }, top]);
 }
 
 function viewportOf({ axis, interval }: Revolution, heights: Range): Viewport {
@@ -78,6 +90,7 @@ export function shapeSolid(revolution: Revolution): Solid {
     curve: curve.map((piece) => piece.map(inBox)),
     axisLine: [-reach, reach].map((end) => (axis === 'x' ? [0, end, 0] : [0, 0, end])),
     region: outlines.flatMap(trianglesUnder).map(inBox),
+    strips: stripsOf(revolution, heights).map((strip) => strip.map(inBox)),
     flat: {
       viewport: viewportOf(revolution, heights),
       curve: curve.map(polylineOf),

@@ -2,6 +2,7 @@ import { createEnclosure } from '../../formula/evaluation/enclosure';
 import { findBreaks } from '../../integration/breaks';
 import { integrate, type NoIntegral } from '../../integration/integrate';
 import type { Profile } from '../profile';
+import { heightsOf } from './heights';
 import { crossesYAxis, radiiOf, type Revolution, shellReach } from './revolution';
 
 export type Volume = number | NoIntegral;
@@ -43,11 +44,19 @@ function shellArea(revolution: Revolution): Profile {
   };
 }
 
-/** By discs about the x-axis and shells about the y-axis. Space that is swept twice counts once. */
-export function volumeOf(revolution: Revolution): Volume {
+function integralOf(revolution: Revolution): Volume {
   const { curve, axis, interval } = revolution;
   if (axis === 'x') return integrate(discArea(curve), interval);
   // One side's shells would cover for a gap in the other's.
   if (crossesYAxis(interval) && !findBreaks(curve, interval)) return 'undefined';
   return integrate(shellArea(revolution), radiiOf(interval));
+}
+
+/** By discs about the x-axis and shells about the y-axis. Space that is swept twice counts once. */
+export function volumeOf(revolution: Revolution): Volume {
+  const volume = integralOf(revolution);
+  if (volume !== 'unsettled') return volume;
+  // A curve that is zero but for rounding, as sin²x + cos²x − 1 is, has no figures to settle.
+  const { min, max } = heightsOf(revolution);
+  return min === max ? 0 : volume;
 }
