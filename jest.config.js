@@ -36,6 +36,8 @@ module.exports = {
     {
       ...shared,
       displayName: 'unit',
+      // A global is many times slower to reach inside Jest's sandbox, and the samplers live on these.
+      sandboxInjectedGlobals: ['Math', 'Number', 'Infinity'],
       transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
       testMatch: ['<rootDir>/test/unit/**/*.test.ts'],
     },

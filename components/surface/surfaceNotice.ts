@@ -1,6 +1,6 @@
 import { remnantOf } from '@/services/geometry/coverage';
 import type { HeightRange } from '@/services/geometry/surface/heightRange';
-import type { SurfaceSamples } from '@/services/geometry/surface/sampleSurface';
+import { isCrowded, type SurfaceSamples } from '@/services/geometry/surface/sampleSurface';
 import { tidyBounds } from '@/services/geometry/ticks';
 import type { Bounds } from '@/services/geometry/types';
 import { withinLimits } from '@/services/geometry/viewport';
@@ -22,6 +22,9 @@ export function surfaceNotice(
       remnant,
       bounds && (() => onDomainChange(withinLimits(tidyBounds(bounds)))),
     );
+  }
+  if (isCrowded(samples)) {
+    return { message: 'Too many breaks to draw them all', detail: 'Try a smaller domain' };
   }
   if (heights.clipped.length === 0) return null;
   const cuts = heights.clipped.map(
