@@ -69,7 +69,7 @@ export function CurveComparison({ sides, kind, viewport }: Props): ReactNode {
       }
       below={
         <View style={[styles.below, isWide && styles.actionsFirst]}>
-          <Card style={styles.card}>
+          <Card style={[styles.card, isCramped && styles.bare]}>
             {!isCramped && <Legend sides={sides} />}
             <MeetingList
               summary={meeting?.summary ?? hint}
@@ -99,5 +99,11 @@ const styles = StyleSheet.create({
   below: { gap: space.sm },
   // In a column the list can be long.
   actionsFirst: { flexDirection: 'column-reverse' },
+  bare: {
+    paddingVertical: 0,
+    paddingHorizontal: space.xs,
+    borderWidth: 0,
+    backgroundColor: 'transparent',
+  },
   card: { gap: space.xs, paddingVertical: space.sm },
 });

@@ -32,7 +32,9 @@ export function flatAround(isFlat: (x: number) => boolean, known: Range, limits:
 export function centreOfFlat({ min, max }: Range): Place {
   const middle = (min + max) / 2;
   const halfWidth = (max - min) / 2;
-  const doubt = Math.max(halfWidth / 2, Math.min(halfWidth, 1e-9)) + blurOf(middle) / 8;
+  // A series leaves its function faster on one side, which puts 0 off the middle.
+  if (Math.abs(middle) < halfWidth / 2) return { x: 0, doubt: 0 };
+  const doubt = Math.max(halfWidth / 10, Math.min(halfWidth, 1e-9)) + blurOf(middle) / 8;
   const x = tidied(middle, doubt);
   return { x, doubt: Number(x.toPrecision(4)) === x ? 0 : doubt };
 }

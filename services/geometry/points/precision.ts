@@ -4,6 +4,8 @@ import type { CompiledFormula } from '../../formula/evaluation/compile';
 import type { Enclosure } from '../../formula/evaluation/enclosure';
 import { decimalStep, roundToStep } from '../../numbers/round';
 
+const JITTER_SCALES = [3e-8, 1e-6];
+
 /** How far rounding error can move a coordinate. */
 export function blurOf(coordinate: number): number {
   return 1e-13 * Math.max(Math.abs(coordinate), 1);
@@ -32,21 +34,25 @@ function isDomainEnd(formula: CompiledFormula, x: number, y: number): boolean {
 export function isZeroAt(formula: CompiledFormula, x: number, y = 0): boolean {
   const { low, high, unbroken } = blurredAt(formula, x, y);
   const value = formula(x, y);
-  const endsAtZero = (): boolean =>
-    low <= 0 && high >= 0 && high - low < 0.01 && isDomainEnd(formula, x, y);
+  const isPinned = low <= 0 && high >= 0 && high - low < 0.01;
   // Rounding can carry the end of a domain, such as √2 for √(2 − x²), just outside it.
-  if (Number.isNaN(value)) return (x !== 0 || y !== 0) && endsAtZero();
-  return formula.vanishesAt(x, y) && (unbroken || Math.abs(value) < 1e-6 || endsAtZero());
+  if (Number.isNaN(value)) return (x !== 0 || y !== 0) && isPinned && isDomainEnd(formula, x, y);
+  if (!formula.vanishesAt(x, y)) return false;
+  return Math.abs(value) < 1e-6 || (isPinned && (unbroken || isDomainEnd(formula, x, y)));
 }
 
 /** Whether a formula's values beside `x` jitter, as those of (1 − cos x)/x² do near 0. */
 export function isInNoise(formula: CompiledFormula, x: number): boolean {
   const { low, high } = blurredAt(formula, x);
-  const faint = high - low + 1e-11 * Math.max(Math.abs(high), 1);
-  // Even steps could keep time with the rounding.
-  const values = range(1, 16).map((step) => formula(x + Math.sqrt(step) * 3e-8));
-  const changes = pairs(values, (before, after) => after - before);
-  return changes.some((change) => change > faint) && changes.some((change) => change < -faint);
+  const faint = (high - low) / 50 + 1e-11 * Math.max(Math.abs(high), 1);
+  return JITTER_SCALES.some((scale) => {
+    // Even steps could keep time with the rounding.
+    const values = range(1, 16).map((step) => formula(x + Math.sqrt(step) * scale));
+    const changes = pairs(values, (before, after) => after - before).filter(
+      (change) => Math.abs(change) > faint,
+    );
+    return pairs(changes).filter(([first, second]) => first * second < 0).length > 2;
+  });
 }
 
 /** An x that is known to within `doubt`. */

@@ -1,5 +1,6 @@
 import type { CompiledFormula } from '../../formula/evaluation/compile';
-import { centreOfFlat, endsAbruptly, flatAround, hasLength } from './flats';
+import type { Range } from '../types';
+import { centreOfFlat, endsAbruptly, flatAround } from './flats';
 import { affordable, bottomOf, type Lead, type Search } from './leads';
 import { blurredAt, isInNoise, type Place } from './precision';
 import { stationsOver } from './stations';
@@ -12,6 +13,9 @@ interface TurnLead extends Lead {
   /** 1 if the curve rises to it, and −1 if it falls. */
   direction: number;
 }
+
+/** A wider flat is a turning point only if the curve leaves it smoothly and soon, as x¹⁰ + 1 does. */
+const WIDEST_POINT = 0.004;
 
 /** The least change in a formula's value near `x` that is more than rounding error. */
 function noiseAt(formula: CompiledFormula, x: number): number {
@@ -49,12 +53,15 @@ function follow(formula: CompiledFormula, lead: TurnLead): Turn[] {
   const isLevel = (at: number): boolean => Math.abs(formula(at) - level) <= noise;
   const flat = flatAround(isLevel, { min: x, max: x }, lead);
   const place = centreOfFlat(flat);
-  const isPlateau =
-    hasLength(flat) &&
-    endsAbruptly(formula, level, flat, 'min') &&
-    endsAbruptly(formula, level, flat, 'max');
+  const width = flat.max - flat.min;
+  const isVague = (side: keyof Range): boolean => {
+    const beyond = flat[side] + (side === 'min' ? -4 : 4) * width;
+    const isFaint = Math.abs(formula(beyond) - level) < 1000 * noise;
+    return isFaint || endsAbruptly(formula, level, flat, side);
+  };
+  if (width > WIDEST_POINT && (isVague('min') || isVague('max'))) return [];
   const isUnderflow = level === 0 && !formula.vanishesAt(place.x);
-  if (isPlateau || isUnderflow || !blurredAt(formula, place.x).unbroken) return [];
+  if (isUnderflow || !blurredAt(formula, place.x).unbroken) return [];
   return [{ ...place, isMaximum: lead.direction > 0 }];
 }
 
