@@ -6,6 +6,11 @@ import { undefinedNotice } from '../domain/undefinedNotice';
 import type { Notice } from '../ui/PlotNotice';
 import type { TracedCurve } from './plottedCurve';
 
+export const INTRICATE_NOTICE: Notice = {
+  message: 'Too intricate to draw in full',
+  detail: 'Zoom in to see all of it',
+};
+
 /** A notice that says which of several formulas it is about. */
 export function noticeAbout(name: string | undefined, notice: Notice): Notice {
   return name ? { ...notice, message: `${name}: ${notice.message}` } : notice;
@@ -14,7 +19,7 @@ export function noticeAbout(name: string | undefined, notice: Notice): Notice {
 /** Why a curve's picture is empty or nearly so, if it is. */
 export function curveNotice(
   kind: CurveKind,
-  { name, formula, isEverywhere, polylines }: TracedCurve,
+  { name, formula, isEverywhere, isPartial, polylines }: TracedCurve,
   bounds: Bounds,
   fit: () => void,
 ): Notice | null {
@@ -26,6 +31,7 @@ export function curveNotice(
       detail: 'Its sides are equal wherever they are defined in view',
     });
   }
+  if (isPartial) return noticeAbout(name, INTRICATE_NOTICE);
   if (polylines.length > 0) return null;
   const message =
     kind === 'explicit2d' ? 'The curve is out of view' : 'No point in view solves this equation';
