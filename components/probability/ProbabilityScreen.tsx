@@ -31,7 +31,7 @@ export function ProbabilityScreen(): ReactNode {
             <ParameterFields onSlidingChange={setIsSliding} />
             <RangeFields />
           </View>
-          {isLarge && (
+          {isLarge && !isTyping && (
             <View style={[styles.spaced, !isWide && styles.sideBySide]}>
               <OutsideCard />
               <FormulaCard />

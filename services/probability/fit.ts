@@ -12,7 +12,8 @@ export interface Fit {
   roomy: Bounds;
 }
 
-const HEADROOM = 1.2;
+/** Short of 1.2, so that the axis of a certain count is not numbered past 1. */
+const HEADROOM = 1.19;
 const FEWEST_BARS = 21;
 /** How many times wider or taller than the roomy window another can be and still read well. */
 const MOST_SLACK = 1.75;
@@ -39,7 +40,7 @@ export function fitBinomial(model: Binomial): Fit {
   const min = clamp(Math.round((likely.min + likely.max - span) / 2), 0, model.n - span);
   return {
     core: barBounds(countsWithin(model, 3), peak),
-    roomy: barBounds({ min, max: min + span }, Math.min(HEADROOM * peak, 1)),
+    roomy: barBounds({ min, max: min + span }, HEADROOM * peak),
   };
 }
 

@@ -28,6 +28,9 @@ const STEPS = [
   { name: 'ArrowRight', label: 'Next bar', by: 1 },
 ];
 
+/** On a lower chart it would cover the bars. */
+const LEAST_HEIGHT_FOR_CALLOUT = 150;
+
 export function BinomialChart({ dist, isHeld }: Props): ReactNode {
   const model = binomial(dist.n, dist.p);
   const view = useChartView(fitBinomial(model), isHeld);
@@ -64,7 +67,7 @@ export function BinomialChart({ dist, isHeld }: Props): ReactNode {
         {frame && shaded && <RangeBand frame={frame} {...shaded} />}
         {frame && <Bars frame={frame} model={model} shaded={shaded} chosen={chosen} />}
       </Chart>
-      {frame && hasBar(chosen) && (
+      {frame && frame.size.height >= LEAST_HEIGHT_FOR_CALLOUT && hasBar(chosen) && (
         <Callout
           frame={frame}
           point={{ x: chosen, y: Math.min(model.mass(chosen), frame.bounds.yMax) }}

@@ -4,8 +4,7 @@ import { type StyleProp, View, type ViewStyle } from 'react-native';
 import type { Figure } from '@/services/probability/summary';
 
 import { Text } from '../../ui/Text';
-import { colors } from '../../ui/theme';
-import { useLayout } from '../../ui/useLayout';
+import { colors, textStyles } from '../../ui/theme';
 
 interface Props extends Figure {
   fontSize: number;
@@ -20,10 +19,15 @@ export function spoken(text: string): string {
   return text.replace(/[⁻⁰¹²³⁴-⁹]+/, (power) => `^${power.normalize('NFKC').replace('−', '-')}`);
 }
 
+function variantOfName(numberSize: number): keyof typeof textStyles {
+  if (numberSize > textStyles.title.fontSize) return 'body';
+  return numberSize > textStyles.body.fontSize ? 'caption' : 'tiny';
+}
+
 /** A number under its name. */
 export const FigureView = memo(function FigureView(props: Props): ReactNode {
   const { name, text, fontSize, color, isAnswer, style } = props;
-  const quiet = { variant: useLayout().isLarge ? 'body' : 'caption', color: colors.muted } as const;
+  const quiet = { variant: variantOfName(fontSize), color: colors.muted };
   const lineHeight = Math.round(1.3 * fontSize);
   return (
     <View style={style}>

@@ -22,9 +22,10 @@ export function SummaryCard(): ReactNode {
   const answer = insideRange(dist);
   useAnnouncement(answer.text && `${answer.name} ${spoken(answer.text)}`);
 
-  const phoneSize = isWide || width < NARROWEST_ROOMY_PHONE ? 15 : 17;
+  const isNarrow = !isLarge && (isWide || width < NARROWEST_ROOMY_PHONE);
+  const phoneSize = isNarrow ? 14 : 17;
   return (
-    <Card testID="summary" style={styles.card}>
+    <Card testID="summary" style={[styles.card, isNarrow && styles.narrow]}>
       {statisticsOf(dist).map((figure) => (
         <FigureView
           key={figure.name}
@@ -48,6 +49,7 @@ export function SummaryCard(): ReactNode {
 // Each column has room for its longest everyday number, so that none shifts under a moving slider.
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs + 2 },
+  narrow: { paddingRight: 0 },
   statistic: { minWidth: '18.5%' },
   third: { minWidth: '31%' },
   answer: { minWidth: '30%' },
