@@ -27,8 +27,7 @@ function withoutPercent(typed: string): string {
   return typed.replace(/^\s*([\d.,]+)\s*%\s*$/, '$1/100');
 }
 
-/** A field's number, or what is wrong with it. Only the ends of the range may be empty. */
-export function readField(name: FieldName, typed: string): NumberReading {
+function readAfresh(name: FieldName, typed: string): NumberReading {
   switch (name) {
     case 'n':
       return readWholeNumber(typed, 'n', 1, MAX_TRIALS);
@@ -45,6 +44,18 @@ export function readField(name: FieldName, typed: string): NumberReading {
     default:
       return readEnd(name, typed);
   }
+}
+
+/** A moving slider asks about every field on every frame. */
+const lastRead = new Map<FieldName, { typed: string; reading: NumberReading }>();
+
+/** A field's number, or what is wrong with it. Only the ends of the range may be empty. */
+export function readField(name: FieldName, typed: string): NumberReading {
+  const last = lastRead.get(name);
+  if (last?.typed === typed) return last.reading;
+  const reading = readAfresh(name, typed);
+  lastRead.set(name, { typed, reading });
+  return reading;
 }
 
 /** The distribution with new text in one field, which keeps its last number if the text is faulty. */

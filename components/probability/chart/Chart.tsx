@@ -6,6 +6,7 @@ import type { Point } from '@/services/geometry/types';
 import { toPlane } from '@/services/geometry/viewport';
 import { clamp } from '@/services/numbers/clamp';
 
+import { describeWindow } from '../../plot2d/axes';
 import { GestureSurface } from '../../ui/GestureSurface';
 import type { GestureHandlers } from '../../ui/plotGesture';
 import { ChartAxes } from './ChartAxes';
@@ -42,6 +43,7 @@ export function Chart({
   ...rest
 }: Props): ReactNode {
   const { frame } = view;
+  const axes = { across: variable, up: 'y' };
   const alongAxis = (at: Point, handler?: (x: number) => void): void => {
     if (frame) handler?.(clamp(toPlane(frame, at).x, frame.area.xMin, frame.area.xMax));
   };
@@ -57,7 +59,7 @@ export function Chart({
     <GestureSurface
       {...rest}
       testID="plot-2d"
-      aria-label={`${description}, ${variable}`}
+      aria-label={frame ? `${description}, ${describeWindow(frame, axes)}` : description}
       handlers={handlers}
       onLayout={view.onLayout}
     >

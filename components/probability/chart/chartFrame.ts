@@ -26,13 +26,16 @@ export function ticksUp({ yMax }: Bounds, { height }: Size, fontSize: number): n
   return ticksBetween(0, yMax, tidyStep(share * yMax));
 }
 
+/** The closest ticks whose numbers stay apart. */
 export function ticksAcross(frame: ChartFrame, leastStep: number): number[] {
   const { area, fontSize } = frame;
-  const apart = (pixels: number): number[] =>
-    ticksBetween(area.xMin, area.xMax, Math.max(tidyStep(pixels * pixelOf(frame).x), leastStep));
-  const spacing = TICK_SPACING.across * fontSize;
-  // A tidy step can be as little as 0.63 of the one asked for.
-  return apart(Math.max(spacing, 1.6 * (widestLabel(apart(spacing), fontSize) + fontSize)));
+  const pixel = pixelOf(frame).x;
+  for (let spacing = TICK_SPACING.across * fontSize; spacing < frame.size.width; spacing *= 1.5) {
+    const step = Math.max(tidyStep(spacing * pixel), leastStep);
+    const ticks = ticksBetween(area.xMin, area.xMax, step);
+    if (widestLabel(ticks, fontSize) + fontSize <= step / pixel) return ticks;
+  }
+  return [];
 }
 
 /** Puts margins around an area. They suit the area that it is gliding to, so that they don't shake. */

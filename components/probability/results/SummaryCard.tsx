@@ -11,7 +11,7 @@ import { useLayout } from '../../ui/useLayout';
 import { useDistribution } from '../useDistribution';
 import { FigureView, spoken } from './FigureView';
 
-const NARROWEST_ROOMY_PHONE = 390;
+const NARROWEST_ROOMY_PHONE = 375;
 
 /** The statistics and the range's probability. They go grey while they lag behind a faulty field. */
 export function SummaryCard(): ReactNode {
@@ -23,7 +23,7 @@ export function SummaryCard(): ReactNode {
   useAnnouncement(answer.text && `${answer.name} ${spoken(answer.text)}`);
 
   const isNarrow = !isLarge && (isWide || width < NARROWEST_ROOMY_PHONE);
-  const phoneSize = isNarrow ? 14 : 17;
+  const phoneSize = isNarrow ? 13 : 16;
   return (
     <Card testID="summary" style={[styles.card, isNarrow && styles.narrow]}>
       {statisticsOf(dist).map((figure) => (
@@ -48,9 +48,9 @@ export function SummaryCard(): ReactNode {
 
 // Each column has room for its longest everyday number, so that none shifts under a moving slider.
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xs + 2 },
-  narrow: { paddingRight: 0 },
-  statistic: { minWidth: '18.5%' },
-  third: { minWidth: '31%' },
+  card: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md, paddingRight: 0 },
+  narrow: { columnGap: space.sm },
+  statistic: { minWidth: '18%' },
+  third: { minWidth: '29%' },
   answer: { minWidth: '30%' },
 });
