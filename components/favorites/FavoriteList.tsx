@@ -31,6 +31,7 @@ export function FavoriteList({ favorites, query }: Props): ReactNode {
 
   const height = rowHeight(useWindowDimensions().fontScale);
   const pitch = height + GAP;
+  const rowsInView = Math.ceil((size?.height ?? 0) / pitch) + 1;
   const room = (size?.width ?? 0) - 2 * space.lg + GAP;
   const columns = Math.max(Math.floor(room / (NARROWEST_COLUMN + GAP)), 1);
 
@@ -59,11 +60,11 @@ export function FavoriteList({ favorites, query }: Props): ReactNode {
           key={columns}
           data={favorites}
           numColumns={columns}
-          initialNumToRender={Math.ceil(size.height / pitch)}
-          maxToRenderPerBatch={2}
+          initialNumToRender={rowsInView}
+          maxToRenderPerBatch={rowsInView}
           windowSize={5}
           getItemLayout={(_rows, index) => ({ index, length: pitch, offset: pitch * index })}
-          keyboardDismissMode="on-drag"
+          onScrollBeginDrag={() => Keyboard.dismiss()}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
           columnWrapperStyle={columns > 1 && styles.columns}
@@ -73,7 +74,7 @@ export function FavoriteList({ favorites, query }: Props): ReactNode {
                 favorite={item}
                 width={room / columns - GAP}
                 height={height}
-                isLastSwiped={item.id === swipedId}
+                isSwiped={item.id === swipedId}
                 onSwipe={setSwipedId}
                 onOpen={open}
                 onChoose={openSheet}

@@ -19,8 +19,9 @@ interface Props {
   favorite: Favorite;
   width: number;
   height: number;
-  isLastSwiped: boolean;
-  onSwipe(id: string): void;
+  isSwiped: boolean;
+  /** Null when the row slides back. */
+  onSwipe(id: string | null): void;
   onOpen(favorite: Favorite): void;
   onChoose(favorite: Favorite, step: Step): void;
 }
@@ -34,49 +35,51 @@ export function rowHeight(fontScale: number): number {
 }
 
 export const FavoriteRow = memo(function FavoriteRow(props: Props): ReactNode {
-  const { favorite, width, height, isLastSwiped, onSwipe, onOpen, onChoose } = props;
+  const { favorite, width, height, isSwiped, onSwipe, onOpen, onChoose } = props;
   const { id, name, expression, compareWith, lastUsedAt } = favorite;
   const kind = kindOf(favorite);
   const day = dayOf(lastUsedAt);
 
   return (
     <SwipeActions
-      isLastSwiped={isLastSwiped}
-      onSwipe={() => onSwipe(id)}
+      isOpen={isSwiped}
+      onOpenChange={(isOpen) => onSwipe(isOpen ? id : null)}
       onChoose={(step) => onChoose(favorite, step)}
     >
-      <Card style={[styles.card, { width, height }]}>
-        <Touchable
-          aria-label={`${name}, ${KIND_NAMES[kind]}, ${describePlot(favorite)}, last used ${day}`}
-          onPress={() => onOpen(favorite)}
-          style={styles.opener}
-        >
-          <KindEmblem kind={kind} />
-          <View style={styles.words}>
-            <Text variant="strong" numberOfLines={1} style={styles.name}>
-              {name}
-            </Text>
-            <View style={styles.formula}>
-              <PlotFormula
-                expression={expression}
-                compareWith={compareWith}
-                width={width - BESIDE_WORDS}
-                size={17}
-                color={colors.text}
-              />
+      {(isAside) => (
+        <Card style={[styles.card, { width, height }]}>
+          <Touchable
+            aria-label={`${name}, ${KIND_NAMES[kind]}, ${describePlot(favorite)}, last used ${day}`}
+            onPress={isAside ? null : () => onOpen(favorite)}
+            style={styles.opener}
+          >
+            <KindEmblem kind={kind} />
+            <View style={styles.words}>
+              <Text variant="strong" numberOfLines={1} style={styles.name}>
+                {name}
+              </Text>
+              <View style={styles.formula}>
+                <PlotFormula
+                  expression={expression}
+                  compareWith={compareWith}
+                  width={width - BESIDE_WORDS}
+                  size={17}
+                  color={colors.text}
+                />
+              </View>
+              <Text variant="caption" color={colors.muted} numberOfLines={1}>
+                {KIND_NAMES[kind]} · {day}
+              </Text>
             </View>
-            <Text variant="caption" color={colors.muted} numberOfLines={1}>
-              {KIND_NAMES[kind]} · {day}
-            </Text>
-          </View>
-        </Touchable>
-        <IconButton
-          icon="dots-vertical"
-          label={`Options for ${name}`}
-          color={colors.muted}
-          onPress={() => onChoose(favorite, 'menu')}
-        />
-      </Card>
+          </Touchable>
+          <IconButton
+            icon="dots-vertical"
+            label={`Options for ${name}`}
+            color={colors.muted}
+            onPress={() => onChoose(favorite, 'menu')}
+          />
+        </Card>
+      )}
     </SwipeActions>
   );
 });

@@ -14,18 +14,18 @@ interface Props extends Plot {
   /** The room that it has. */
   width: number;
   size: number;
+  smallestSize?: number;
   color: string;
 }
 
-const SMALLEST_FONT_SIZE = 14;
-
 /** Any plot's mathematics on one line: it shrinks while it stays legible, and is then cut. */
-export function PlotFormula({ expression, compareWith, width, size, color }: Props): ReactNode {
+export function PlotFormula(props: Props): ReactNode {
+  const { expression, compareWith, width, size, smallestSize = 14, color } = props;
   const isParserReady = useIsParserReady();
   const box = useMemo(() => {
     const phrase = isParserReady ? plotPhrase({ expression, compareWith }) : null;
-    return phrase && truncated(layoutPhrase(phrase, 'inline'), width / SMALLEST_FONT_SIZE);
-  }, [isParserReady, expression, compareWith, width]);
+    return phrase && truncated(layoutPhrase(phrase, 'inline'), width / smallestSize);
+  }, [isParserReady, expression, compareWith, width, smallestSize]);
 
   if (box) return <Typeset box={box} size={size} color={color} />;
   return (

@@ -3,7 +3,8 @@ import { useCallback } from 'react';
 
 import { destinationOf } from '@/services/expression/destination';
 import type { Plot } from '@/services/expression/expression';
-import { EDITED_ID, slotsOf } from '@/services/expression/workspace';
+import { losesOwnWork } from '@/services/expression/ownWork';
+import { slotsOf } from '@/services/expression/workspace';
 import { useStores } from '@/stores/hooks';
 
 /** The entries of `current` that `changes` would replace. */
@@ -30,12 +31,7 @@ export function useOpenPlot(): (plot: Plot) => void {
         workspace.getState().fill(slotsBefore);
         view.getState().change(viewBefore);
       }
-      const replacesOwnWork = Object.values(slotsBefore).some(
-        ({ id, kind, source }) =>
-          id === EDITED_ID &&
-          (source.trim() !== '' || kind === 'complex' || kind === 'distribution'),
-      );
-      if (replacesOwnWork) {
+      if (losesOwnWork(slotsBefore, slots)) {
         toasts
           .getState()
           .show({ message: 'Replaced what you typed', action: { label: 'Undo', run: undo } });

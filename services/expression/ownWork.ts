@@ -1,0 +1,23 @@
+import { isSameExpression } from './equality';
+import type { Expression } from './expression';
+import { EDITED_ID, type Slot, type Workspace } from './workspace';
+
+function isOwnWork({ id, kind, source }: Expression): boolean {
+  const hasContent = source.trim() !== '' || kind === 'complex' || kind === 'distribution';
+  return id === EDITED_ID && hasContent;
+}
+
+function isKeptBy(old: Expression, next: Expression): boolean {
+  // A curve's window follows the view, so only its formula was typed.
+  const isCurve = old.kind === 'explicit2d' || old.kind === 'implicit2d';
+  return isCurve
+    ? old.kind === next.kind && old.source === next.source
+    : isSameExpression(old, next);
+}
+
+/** Whether filling these slots anew would replace something that the user typed. */
+export function losesOwnWork(before: Partial<Workspace>, after: Partial<Workspace>): boolean {
+  return Object.entries(before).some(
+    ([slot, old]) => isOwnWork(old) && !isKeptBy(old, after[slot as Slot] ?? old),
+  );
+}
