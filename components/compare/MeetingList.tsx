@@ -18,6 +18,8 @@ interface Props {
 }
 
 const MOST_SPOKEN = 4;
+/** About what a small phone has room for. */
+const ROW_CHARACTERS = 32;
 
 function onTwoLines(words: string): string {
   const middle = words.indexOf(' ', words.length / 2 - 1);
@@ -32,6 +34,7 @@ export const MeetingList = memo(function MeetingList(props: Props): ReactNode {
   useAnnouncement([summary, ...spoken].join(' '));
 
   const isScrolled = !isWide && readings.length > 0;
+  const isLong = [summary, ...readings.map(({ text }) => text)].join('').length > ROW_CHARACTERS;
   const line = (
     <Row wraps={!isScrolled} style={styles.line}>
       <Text
@@ -40,7 +43,7 @@ export const MeetingList = memo(function MeetingList(props: Props): ReactNode {
         color={colors.muted}
         style={!isScrolled && styles.heading}
       >
-        {isScrolled ? onTwoLines(summary) : summary}
+        {isScrolled && isLong ? onTwoLines(summary) : summary}
       </Text>
       {readings.map((reading) => (
         <PointButton key={reading.text} reading={reading} {...selection} />
