@@ -39,6 +39,37 @@ test('every complex mode renders', async () => {
   expect(screen.getByLabelText('|z − (1 + i)| = 2')).toBeOnTheScreen();
 });
 
+test('the pushed screens render, and Back returns to the tab', async () => {
+  await launch();
+  await type('x', 'y', 'Done');
+  await tap('Slice');
+  expect(screen.getByText('Cross Section')).toBeOnTheScreen();
+  await tap('Back');
+  await tap('2D');
+  await type('x', 'Done');
+  await tap('Revolve');
+  expect(screen.getByTestId('volume')).toHaveAccessibleName(/8\.37758/);
+  await tap('Back');
+  await tap('Compare');
+  await tap('B = derivative of A');
+  expect(screen.getByTestId('field-b')).toHaveDisplayValue('1');
+});
+
+test('Probability, Gallery and Favorites render', async () => {
+  await launch();
+  await tap('Probability');
+  expect(screen.getByText('4.8')).toBeOnTheScreen();
+  await tap('Normal');
+  await tap('Gallery');
+  await tap('Monkey saddle');
+  expect(screen.getByTestId('field-formula')).toHaveDisplayValue('x^3-3xy^2');
+  await tap('Save');
+  fireEvent.changeText(screen.getByTestId('field-name'), 'Mine');
+  await tap('Save');
+  await tap('Favorites');
+  expect(screen.getByText('Mine')).toBeOnTheScreen();
+});
+
 if (Platform.OS === 'android') {
   test('the back button closes the keyboard before it leaves the screen', async () => {
     await launch();
