@@ -2,19 +2,20 @@ import type { ReactNode } from 'react';
 
 import type { DistributionType } from '@/services/expression/distribution';
 import { hasFaultyField } from '@/services/probability/fields';
-import { useExpression, useViewSetting } from '@/stores/hooks';
+import { useViewSetting } from '@/stores/hooks';
 
 import { SaveButton } from '../favorites/SaveButton';
 import { HeaderRow } from '../ui/Row';
 import { type Segment, Segmented } from '../ui/Segmented';
+import { useThrottledExpression } from './useThrottledExpression';
 
 const TYPES: Segment<DistributionType>[] = [
   { value: 'binomial', label: 'Binomial' },
   { value: 'normal', label: 'Normal' },
 ];
 
-function SaveDistribution({ type }: { type: DistributionType }): ReactNode {
-  const [expression] = useExpression(type);
+function SaveDistribution(): ReactNode {
+  const expression = useThrottledExpression();
   return (
     <SaveButton
       plot={{ expression, compareWith: null }}
@@ -28,7 +29,7 @@ export function DistributionHeader(): ReactNode {
   return (
     <HeaderRow>
       <Segmented label="Distribution" segments={TYPES} value={type} onChange={setType} />
-      <SaveDistribution type={type} />
+      <SaveDistribution />
     </HeaderRow>
   );
 }

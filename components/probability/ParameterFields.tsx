@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 
 import type { DistributionType } from '@/services/expression/distribution';
@@ -9,7 +9,7 @@ import { useViewSetting } from '@/stores/hooks';
 import { FieldMessage } from '../formula/FieldMessage';
 import { SliderField } from '../formula/SliderField';
 import type { SliderProps } from '../ui/Slider';
-import { useField } from './useDistribution';
+import { useField } from './useField';
 
 type Props = Pick<SliderProps, 'onSlidingChange'>;
 
@@ -47,6 +47,8 @@ function ParameterField({ name, ...slider }: Parameter & Props): ReactNode {
 
 export function ParameterFields({ onSlidingChange }: Props): ReactNode {
   const [type] = useViewSetting('distributionType');
+  // A second finger can switch distribution, and the slider that it removes is never let go.
+  useEffect(() => onSlidingChange?.(false), [type, onSlidingChange]);
   return PARAMETERS[type].map((parameter) => (
     <ParameterField key={parameter.name} {...parameter} onSlidingChange={onSlidingChange} />
   ));

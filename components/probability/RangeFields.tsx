@@ -9,7 +9,7 @@ import { FormulaInput, type FormulaInputProps } from '../formula/FormulaInput';
 import { Typeset } from '../formula/Typeset';
 import { Row } from '../ui/Row';
 import { colors } from '../ui/theme';
-import { type Field, useField } from './useDistribution';
+import { type Field, useField } from './useField';
 
 const BETWEEN = layoutPhrase(['≤ X ≤']);
 

@@ -5,7 +5,7 @@ import { pixelOf } from '@/services/geometry/viewport';
 import { endNear, type Ends, rangeOf } from '@/services/probability/range';
 
 import { TOUCH_TARGET } from '../../ui/theme';
-import { useSetField } from '../useDistribution';
+import { useSetField } from '../useField';
 import type { ChartHandlers } from './Chart';
 import type { ChartFrame } from './chartFrame';
 

@@ -7,12 +7,12 @@ import { outsideRange } from '@/services/probability/summary';
 import { Card } from '../../ui/Card';
 import { Row } from '../../ui/Row';
 import { colors } from '../../ui/theme';
-import { useDistribution } from '../useDistribution';
+import { useThrottledExpression } from '../useThrottledExpression';
 import { FigureView } from './FigureView';
 
 /** What the range leaves on either side. */
 export function OutsideCard(): ReactNode {
-  const dist = useDistribution();
+  const { dist } = useThrottledExpression().params;
   const tails = outsideRange(dist);
   if (tails.length === 0) return null;
   const color = hasFaultyField(dist) ? colors.muted : colors.cyan;

@@ -7,38 +7,49 @@ import { insideRange, statisticsOf } from '@/services/probability/summary';
 import { Card } from '../../ui/Card';
 import { colors, space } from '../../ui/theme';
 import { useAnnouncement } from '../../ui/useAnnouncement';
-import { useLayout } from '../../ui/useLayout';
-import { useDistribution } from '../useDistribution';
+import { type Layout, useLayout } from '../../ui/useLayout';
+import { useThrottledExpression } from '../useThrottledExpression';
 import { FigureView, spoken } from './FigureView';
 
-const NARROWEST_ROOMY_PHONE = 375;
+/** The width, in ems, of a screen that holds all four numbers on one line. */
+const LINE_WIDTH = 24;
+const FULL_PHONE_SIZE = 16;
+
+function fontSizes(
+  { isLarge, isWide }: Layout,
+  width: number,
+): Record<'statistic' | 'answer', number> {
+  if (isLarge) return { statistic: 25, answer: 40 };
+  if (isWide) return { statistic: FULL_PHONE_SIZE, answer: 22 };
+  const size = Math.min(Math.floor(width / LINE_WIDTH), FULL_PHONE_SIZE);
+  return { statistic: size, answer: size };
+}
 
 /** The statistics and the range's probability. They go grey while they lag behind a faulty field. */
 export function SummaryCard(): ReactNode {
-  const dist = useDistribution();
-  const { isLarge, isWide } = useLayout();
-  const { width } = useWindowDimensions();
+  const { dist } = useThrottledExpression().params;
+  const layout = useLayout();
+  const sizes = fontSizes(layout, useWindowDimensions().width);
+  const isNarrow = sizes.statistic < FULL_PHONE_SIZE;
   const isStale = hasFaultyField(dist);
   const answer = insideRange(dist);
   useAnnouncement(answer.text && `${answer.name} ${spoken(answer.text)}`);
 
-  const isNarrow = !isLarge && (isWide || width < NARROWEST_ROOMY_PHONE);
-  const phoneSize = isNarrow ? 13 : 16;
   return (
     <Card testID="summary" style={[styles.card, isNarrow && styles.narrow]}>
       {statisticsOf(dist).map((figure) => (
         <FigureView
           key={figure.name}
           {...figure}
-          fontSize={isLarge ? 25 : phoneSize}
+          fontSize={sizes.statistic}
           color={isStale ? colors.muted : colors.text}
-          style={isLarge && isWide ? styles.third : styles.statistic}
+          style={layout.isWide ? styles.third : styles.statistic}
         />
       ))}
       <FigureView
         {...answer}
         isAnswer
-        fontSize={isLarge ? 40 : phoneSize}
+        fontSize={sizes.answer}
         color={isStale ? colors.muted : colors.magenta}
         style={styles.answer}
       />
@@ -46,7 +57,7 @@ export function SummaryCard(): ReactNode {
   );
 }
 
-// Each column has room for its longest everyday number, so that none shifts under a moving slider.
+// Each column has room for everyday numbers, so that they keep their places under a moving slider.
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md, paddingRight: 0 },
   narrow: { columnGap: space.sm },

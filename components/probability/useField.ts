@@ -1,8 +1,8 @@
 import { useStore } from 'zustand';
 
-import type { Distribution, DistributionType } from '@/services/expression/distribution';
+import type { DistributionType } from '@/services/expression/distribution';
 import { type FieldName, readField, withField } from '@/services/probability/fields';
-import { useExpression, useStores, useViewSetting } from '@/stores/hooks';
+import { useStores, useViewSetting } from '@/stores/hooks';
 import type { Edit } from '@/stores/workspaceStore';
 
 export interface Field {
@@ -15,12 +15,6 @@ export interface Field {
 
 type ByField<Value> = Partial<Record<FieldName, Value>>;
 type Fields = ByField<number | null> & { typed: ByField<string> };
-
-export function useDistribution(): Distribution {
-  const [type] = useViewSetting('distributionType');
-  const [expression] = useExpression(type);
-  return expression.params.dist;
-}
 
 /** Records new text for a field of the chosen distribution. */
 export function useSetField(): (name: FieldName, text: string) => void {
