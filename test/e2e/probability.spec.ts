@@ -53,7 +53,7 @@ test('check 9: normal range probability @tablet', async ({ app }) => {
   await fill(app, { from: '-1', to: '1' });
   await expect(app.id('probability')).toHaveText('0.6827');
   await expect(app.id('summary')).toContainText('z of a−1z of b1');
-  expect((await peakOf(app)).y).toBeCloseTo(1 / Math.sqrt(2 * Math.PI), 2);
+  await expect.poll(async () => (await peakOf(app)).y).toBeCloseTo(1 / Math.sqrt(2 * Math.PI), 2);
 
   const shaded = (await painted(app, 'magenta')).filter(({ y }) => y > 0.15 && y < 0.16);
   expect(Math.min(...shaded.map(({ x }) => x))).toBeCloseTo(-1, 0.7);

@@ -1,13 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
-import { Svg } from 'react-native-svg';
+import type { ViewProps } from 'react-native';
 
 import type { Point } from '@/services/geometry/types';
 import { toPlane } from '@/services/geometry/viewport';
 import { clamp } from '@/services/numbers/clamp';
 
-import { describeWindow } from '../../plot2d/axes';
-import { GestureSurface } from '../../ui/GestureSurface';
+import { PlotCanvas } from '../../plot2d/PlotCanvas';
 import type { GestureHandlers } from '../../ui/plotGesture';
 import { ChartAxes } from './ChartAxes';
 import type { ChartView } from './useChartView';
@@ -22,7 +20,6 @@ export interface ChartHandlers {
 
 interface Props extends ViewProps, ChartHandlers {
   view: ChartView;
-  /** What is drawn, for screen readers. The window is added to it. */
   description: string;
   /** The variable along the foot. */
   variable?: string;
@@ -56,25 +53,9 @@ export function Chart({
   };
 
   return (
-    <GestureSurface
-      {...rest}
-      testID="plot-2d"
-      aria-label={frame ? `${description}, ${describeWindow(frame, axes)}` : description}
-      handlers={handlers}
-      onLayout={view.onLayout}
-    >
-      {frame && (
-        <View aria-hidden style={styles.drawing}>
-          <Svg {...frame.size}>
-            <ChartAxes frame={frame} isDiscrete={isDiscrete} />
-            {children}
-          </Svg>
-        </View>
-      )}
-    </GestureSurface>
+    <PlotCanvas {...rest} {...view} description={description} axes={axes} handlers={handlers}>
+      {frame && <ChartAxes frame={frame} isDiscrete={isDiscrete} />}
+      {children}
+    </PlotCanvas>
   );
 }
-
-const styles = StyleSheet.create({
-  drawing: { position: 'absolute', top: 0, left: 0, pointerEvents: 'none', userSelect: 'none' },
-});
