@@ -30,6 +30,7 @@ export interface FormulaInputProps {
 }
 
 const FONT_SIZE = 21;
+const DIGITS_THAT_FIT = 7;
 
 /** The box of a formula or number field, typed on the formula keyboard. It shares a Row evenly. */
 export function FormulaInput(props: FormulaInputProps): ReactNode {
@@ -38,7 +39,8 @@ export function FormulaInput(props: FormulaInputProps): ReactNode {
   const box = useRef<View>(null);
   const input = useRef<TextInput>(null);
   // A plain number reads the same as typed, and a slider changes it every frame.
-  const isPlainNumber = kind === 'constant' && /^−?\d+(\.\d+)?$/.test(value);
+  const isPlainNumber =
+    kind === 'constant' && value.length <= DIGITS_THAT_FIT && /^−?\d+(\.\d+)?$/.test(value);
   const parsed = useParsed(isPlainNumber ? '' : value, kind);
   const [isEditing, inputProps] = useFieldEditor(input, { kind, text: value, parsed, onChange });
   const reveal = useContext(RevealContext);

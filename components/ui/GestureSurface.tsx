@@ -1,6 +1,13 @@
-import { type KeyboardEvent, type ReactNode, useEffect, useState, type WheelEvent } from 'react';
+import {
+  type KeyboardEvent,
+  memo,
+  type ReactNode,
+  useEffect,
+  useState,
+  type WheelEvent,
+} from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
+import { type ComposedGesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { useStores } from '@/stores/hooks';
 
@@ -22,8 +29,17 @@ const DRAG_BY_KEY: Record<string, [number, number] | undefined> = {
 
 const ZOOM_BY_KEY: Record<string, number | undefined> = { '+': 1.25, '=': 1.25, '-': 0.8 };
 
+/** Apart from the picture, since a detector reconfigures its native handlers whenever it renders. */
+const TouchLayer = memo(function TouchLayer({ gesture }: { gesture: ComposedGesture }): ReactNode {
+  return (
+    <GestureDetector gesture={gesture}>
+      <View collapsable={false} style={StyleSheet.absoluteFill} />
+    </GestureDetector>
+  );
+});
+
 /** A picture that fingers, a mouse wheel and the arrow keys can move. */
-export function GestureSurface({ handlers, style, ...rest }: Props): ReactNode {
+export function GestureSurface({ handlers, style, children, ...rest }: Props): ReactNode {
   const { noteMovement } = useStores().interaction.getState();
   const [{ gesture, setHandlers }] = useState(() => createPlotGesture(handlers, noteMovement));
 
@@ -49,17 +65,17 @@ export function GestureSurface({ handlers, style, ...rest }: Props): ReactNode {
   }
 
   return (
-    <GestureDetector gesture={gesture}>
-      <View
-        accessible
-        role="img"
-        tabIndex={0}
-        collapsable={false}
-        style={[styles.surface, style]}
-        {...({ onWheel, onKeyDown } as ViewProps)}
-        {...rest}
-      />
-    </GestureDetector>
+    <View
+      accessible
+      role="img"
+      tabIndex={0}
+      style={[styles.surface, style]}
+      {...({ onWheel, onKeyDown } as ViewProps)}
+      {...rest}
+    >
+      {children}
+      <TouchLayer gesture={gesture} />
+    </View>
   );
 }
 

@@ -67,7 +67,7 @@ test('a polar operand is offered degrees, and stays polar when dragged', async (
   await app.tap('Did you mean 60°?', 'Done');
   await app.enter('field-z2', 'i');
   await expectResult(app, '−√3 + i', '2 ∠ 5π/6');
-  await app.fingers.drag(await centreOf(app.id('handle-z1')), await spotOf(app, 0.71, 0.71));
+  await app.fingers.drag(await spotOf(app, 1, Math.sqrt(3)), await spotOf(app, 0.71, 0.71));
   await expect(app.id('field-z1')).toHaveValue('1∠45°');
 });
 

@@ -10,6 +10,10 @@ const WINDOW = /from (\S+) to (\S+), \w+ from (\S+) to (\S+)$/;
 export async function windowOf(app: App) {
   const plot = app.id('plot-2d');
   await expect(plot).toHaveAttribute('aria-label', WINDOW);
+  // The picture follows its box a frame after the keyboard comes or goes.
+  const lag = () =>
+    plot.evaluate((box) => Math.abs(box.querySelector('svg')!.clientHeight - box.clientHeight));
+  await expect.poll(lag).toBeLessThanOrEqual(1);
   const ends = (await plot.getAttribute('aria-label'))!.match(WINDOW)!.slice(1);
   const [xMin, xMax, yMin, yMax] = ends.map((end) => Number(end.replace('−', '-')));
   return { xMin, xMax, yMin, yMax, box: (await plot.boundingBox())! };
