@@ -2,6 +2,7 @@ import { memo, type ReactNode, useMemo } from 'react';
 import { G, Path, Text } from 'react-native-svg';
 
 import type { Frame, Polyline } from '@/services/geometry/types';
+import { toPixels } from '@/services/geometry/viewport';
 
 import { colors, fonts, TICK_FONT_SIZE } from '../ui/theme';
 import { useLayout } from '../ui/useLayout';
@@ -15,6 +16,9 @@ interface Props {
   ink: Polyline[];
   children: ReactNode;
 }
+
+/** In pixels. Drawing is done in single precision. */
+const LONGEST_SHIFT = 10_000;
 
 const CentredText = memo(function CentredText({ text, x, y }: Label): ReactNode {
   return (
@@ -42,9 +46,17 @@ export function NumberedAxes({ frame, axes, ink, children }: Props): ReactNode {
     [frame, axes, ink, inkScale],
   );
   const crossed = numbers.filter(({ isCrossed }) => isCrossed);
+  // Placed from a point that pans with them, the numbers need no new layout as the view moves.
+  const origin = toPixels(frame, { x: 0, y: 0 });
+  const shift = { x: origin.x % LONGEST_SHIFT, y: origin.y % LONGEST_SHIFT };
   const textsOf = (labels: Label[]): ReactNode =>
     labels.map(({ text, x, y }, index) => (
-      <CentredText key={index} text={text} x={x} y={y + 0.36 * fontSize} />
+      <CentredText
+        key={index}
+        text={text}
+        x={Math.round(x - shift.x)}
+        y={Math.round(y - shift.y + 0.36 * fontSize)}
+      />
     ));
   const variableFont = { fontFamily: fonts.mathItalic, fontSize: 1.5 * fontSize };
 
@@ -56,7 +68,13 @@ export function NumberedAxes({ frame, axes, ink, children }: Props): ReactNode {
       {crossed.length > 0 && (
         <Path d={backingOf(crossed)} fill={colors.background} fillOpacity={0.65} />
       )}
-      <G textAnchor="middle" fill={colors.muted} fontFamily={fonts.regular} fontSize={fontSize}>
+      <G
+        transform={`translate(${shift.x.toFixed(2)} ${shift.y.toFixed(2)})`}
+        textAnchor="middle"
+        fill={colors.muted}
+        fontFamily={fonts.regular}
+        fontSize={fontSize}
+      >
         {textsOf(numbers)}
         <G {...(axes.titles ? {} : variableFont)}>{textsOf(names)}</G>
       </G>

@@ -1,4 +1,4 @@
-import { least, range, sum } from 'd3-array';
+import { cross, range } from 'd3-array';
 
 import { clamp } from '../numbers/clamp';
 import type { Point, Size } from './types';
@@ -57,23 +57,25 @@ export function placeLabels(
   view: Size,
   gap: number,
 ): Patch[] {
+  const detours = cross(REACHES, TURNS, (reach, turn) => {
+    const cost = COST.perRadian * Math.abs(turn) + COST.perPixelAway * reach * gap;
+    return { reach, turn, cost };
+  }).sort((a, b) => a.cost - b.cost);
   const taken = [...obstacles];
+
   return wishes.map((wish) => {
-    const candidates = REACHES.flatMap((reach) =>
-      TURNS.map((turn) => {
-        const patch = keptInside(
-          beside({ ...wish, direction: wish.direction + turn }, reach * gap),
-          view,
-        );
-        const covering = sum(taken, (obstacle) => obstacle.weight * overlapArea(patch, obstacle));
-        return {
-          patch,
-          cost: covering + COST.perRadian * Math.abs(turn) + COST.perPixelAway * reach * gap,
-        };
-      }),
-    );
-    const { patch } = least(candidates, ({ cost }) => cost) ?? candidates[0];
-    taken.push({ ...patch, weight: COST.perPixelOfLabel });
-    return patch;
+    let best = { patch: beside(wish, gap), cost: Infinity };
+    for (const detour of detours) {
+      if (detour.cost >= best.cost) break;
+      const direction = wish.direction + detour.turn;
+      const patch = keptInside(beside({ ...wish, direction }, detour.reach * gap), view);
+      let { cost } = detour;
+      for (let i = 0; i < taken.length && cost < best.cost; i++) {
+        cost += taken[i].weight * overlapArea(patch, taken[i]);
+      }
+      if (cost < best.cost) best = { patch, cost };
+    }
+    taken.push({ ...best.patch, weight: COST.perPixelOfLabel });
+    return best.patch;
   });
 }

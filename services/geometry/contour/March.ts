@@ -18,6 +18,8 @@ const CLOSER_LOOK_SHARE = 0.4;
 const MOST_STRAY = 0.08;
 
 const NO_KNOTS: Knot[] = [];
+const BARE = 1;
+const KNOTTED = 2;
 
 /** Marching squares over a rectangle: finds the zeros on each cell's edges, and joins them. */
 export class March {
@@ -26,7 +28,8 @@ export class March {
   private readonly cell: Point;
   private readonly knots: Knot[] = [];
   private readonly knotsByEdge = new Map<EdgeNumber, Knot[]>();
-  private readonly isBareEdge: Uint8Array;
+  /** 0 until searched. Most edges are bare, and this tells so faster than the map. */
+  private readonly edgeStates: Uint8Array;
 
   constructor(
     formula: CompiledFormula,
@@ -40,7 +43,7 @@ export class March {
     const xs = evenSteps(xMin - this.cell.x, xMax + this.cell.x, cells + 2);
     const ys = evenSteps(yMin - this.cell.y, yMax + this.cell.y, cells + 2);
     this.lattice = sampleLattice(formula, xs, ys);
-    this.isBareEdge = new Uint8Array(2 * this.lattice.values.length);
+    this.edgeStates = new Uint8Array(2 * this.lattice.values.length);
   }
 
   /** The whole contour, with a closer look wherever a cell needs one. */
@@ -50,7 +53,7 @@ export class March {
     const doubtful: { corner: number; isProved: boolean }[] = [];
     forEachCell(this.lattice, blocks, (corner, isProved) => {
       const knots = this.knotsAround(corner, isProved);
-      if (this.isChord(corner, knots)) link(knots[0], knots[1]);
+      if (knots.length === 2 && this.isChord(corner, knots[0], knots[1])) link(knots[0], knots[1]);
       else if (knots.length > 0) doubtful.push({ corner, isProved });
     });
 
@@ -79,14 +82,12 @@ export class March {
   }
 
   private knotsOn(edge: EdgeNumber, isProved: boolean): Knot[] {
-    if (this.isBareEdge[edge]) return NO_KNOTS;
-    const known = this.knotsByEdge.get(edge);
-    if (known) return known;
+    const state = this.edgeStates[edge];
+    if (state === BARE) return NO_KNOTS;
+    if (state === KNOTTED) return this.knotsByEdge.get(edge) ?? NO_KNOTS;
     const zeros = zerosOnEdge(this.lattice, edge, isProved, this.budget);
-    if (zeros.length === 0) {
-      this.isBareEdge[edge] = 1;
-      return NO_KNOTS;
-    }
+    this.edgeStates[edge] = zeros.length === 0 ? BARE : KNOTTED;
+    if (zeros.length === 0) return NO_KNOTS;
     const knots = zeros.map((zero) => this.addKnot(zero));
     this.knotsByEdge.set(edge, knots);
     return knots;
@@ -102,11 +103,9 @@ export class March {
     return bottom.concat(right, left.concat(top).reverse());
   }
 
-  private isChord(corner: number, knots: Knot[]): boolean {
-    if (knots.length !== 2) return false;
+  private isChord(corner: number, a: Knot, b: Knot): boolean {
     if (this.budget.evaluations-- <= 0) return true;
     const { formula, values } = this.lattice;
-    const [a, b] = knots;
     const { x, y } = cornerAt(this.lattice, corner);
     const far = cornerAt(this.lattice, corner + this.lattice.xs.length + 1);
     const sharesEdge =
