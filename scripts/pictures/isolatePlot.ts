@@ -39,11 +39,12 @@ const TINTS: Record<string, string | undefined> = {
   trifolium: colors.lime,
 };
 
-/** Runs in the page before the app. Surfaces have normals, while the box and its grid have none. */
+/** Runs in the page before the app. Only surfaces and solids are indexed meshes with normals. */
 export function isolateSurfaces(): void {
   const gl = WebGL2RenderingContext.prototype;
   const { drawElements } = gl;
   gl.clearColor = () => {};
+  gl.drawArrays = () => {};
   gl.drawElements = function (...args) {
     const program = this.getParameter(this.CURRENT_PROGRAM);
     if (this.getAttribLocation(program, 'normal') >= 0) drawElements.apply(this, args);
