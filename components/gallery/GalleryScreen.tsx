@@ -24,7 +24,7 @@ export function GalleryScreen(): ReactNode {
     >
       <FilterChips value={filter} onChange={setFilter} />
       <View onLayout={onLayout} style={styles.results}>
-        {size && presets.length > 0 && <PresetGrid presets={presets} width={size.width} />}
+        {size && <PresetGrid shown={presets} width={size.width} />}
         {presets.length === 0 && (
           <NoPresets
             filter={filter}

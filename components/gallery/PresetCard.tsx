@@ -66,7 +66,7 @@ export const PresetCard = memo(function PresetCard({ preset, width, onOpen }: Pr
 });
 
 const styles = StyleSheet.create({
-  button: { borderRadius: radius.lg, outlineOffset: 0 },
+  button: { flexGrow: 1, borderRadius: radius.lg, outlineOffset: 0 },
   card: { flexGrow: 1, gap: 0, paddingHorizontal: space.md, paddingTop: 10, paddingBottom: 6 },
   picture: { width: '100%', marginTop: space.xs, marginBottom: space.sm },
   // Tabular figures would widen the hyphens too.

@@ -1,7 +1,16 @@
-import { memo, type ReactNode, useCallback, useEffect, useRef } from 'react';
-import { FlatList, Keyboard, StyleSheet } from 'react-native';
+import {
+  memo,
+  type ReactNode,
+  startTransition,
+  useCallback,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
-import type { Preset } from '@/services/presets/presets';
+import { type Preset, PRESETS } from '@/services/presets/presets';
 
 import { useOpenPlot } from '../navigation/useOpenPlot';
 import { space } from '../ui/theme';
@@ -10,22 +19,36 @@ import { PresetCard } from './PresetCard';
 
 interface Props {
   /** Memoise it: a new array starts the grid from its top. */
-  presets: Preset[];
+  shown: Preset[];
   width: number;
 }
 
 const MARGIN = space.lg;
 const GAP = space.md;
-const NARROWEST_CARD = { phone: 156, tablet: 200 };
+const NARROWEST_CARD = { phone: 156, tablet: 186 };
 const FEWEST_COLUMNS = 2;
+const FIRST_ROWS = 4;
 
-export const PresetGrid = memo(function PresetGrid({ presets, width }: Props): ReactNode {
-  const list = useRef<FlatList<Preset>>(null);
+/** Counts up to every preset, a row each frame, so that the tab opens after one screenful. */
+function useMountedCount(columns: number): number {
+  const [count, setCount] = useState(FIRST_ROWS * columns);
+  useEffect(() => {
+    if (count >= PRESETS.length) return;
+    const frame = requestAnimationFrame(() => startTransition(() => setCount(count + columns)));
+    return () => cancelAnimationFrame(frame);
+  }, [count, columns]);
+  return count;
+}
+
+/** Each card is built once and then only hidden, so scrolling and searching build nothing. */
+export const PresetGrid = memo(function PresetGrid({ shown, width }: Props): ReactNode {
+  const scroll = useRef<ScrollView>(null);
   const openPlot = useOpenPlot();
   const narrowest = useLayout().isLarge ? NARROWEST_CARD.tablet : NARROWEST_CARD.phone;
   const room = width - 2 * MARGIN + GAP;
   const columns = Math.max(Math.floor(room / (narrowest + GAP)), FEWEST_COLUMNS);
-  const cardWidth = room / columns - GAP;
+  const cardWidth = Math.floor(room / columns - GAP);
+  const mountedCount = useMountedCount(columns);
 
   const open = useCallback(
     ({ expression }: Preset) => {
@@ -35,28 +58,37 @@ export const PresetGrid = memo(function PresetGrid({ presets, width }: Props): R
     [openPlot],
   );
 
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [presets]);
+  useLayoutEffect(() => {
+    scroll.current?.scrollTo({ y: 0, animated: false });
+  }, [shown]);
 
   return (
-    <FlatList
-      // A FlatList cannot change its number of columns.
-      key={columns}
-      ref={list}
-      data={presets}
-      numColumns={columns}
-      renderItem={({ item }) => <PresetCard preset={item} width={cardWidth} onOpen={open} />}
-      initialNumToRender={4}
-      maxToRenderPerBatch={1}
+    <ScrollView
+      ref={scroll}
       // In a browser, keyboardDismissMode would also end a search whose results scroll to the top.
       onScrollBeginDrag={() => Keyboard.dismiss()}
       keyboardShouldPersistTaps="handled"
-      columnWrapperStyle={styles.row}
-      contentContainerStyle={styles.content}
-    />
+      style={shown.length === 0 && styles.hidden}
+      // The right margin is left to a desktop's scroll bar, less a point for rounding.
+      contentContainerStyle={[styles.grid, { width: width - MARGIN + 1 }]}
+    >
+      {PRESETS.slice(0, mountedCount).map((preset) => (
+        <View key={preset.id} style={!shown.includes(preset) && styles.hidden}>
+          <PresetCard preset={preset} width={cardWidth} onOpen={open} />
+        </View>
+      ))}
+    </ScrollView>
   );
 });
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: MARGIN, paddingTop: 2, paddingBottom: MARGIN - GAP },
-  row: { gap: GAP, paddingBottom: GAP },
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: GAP,
+    paddingLeft: MARGIN,
+    paddingTop: 2,
+    paddingBottom: MARGIN,
+  },
+  hidden: { display: 'none' },
 });
