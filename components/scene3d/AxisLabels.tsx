@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { G, Svg, Text } from 'react-native-svg';
 
@@ -16,7 +16,7 @@ interface Props {
   size: Size;
 }
 
-export function AxisLabels({ box, lens, size }: Props): ReactNode {
+export const AxisLabels = memo(function AxisLabels({ box, lens, size }: Props): ReactNode {
   const fontSize = TICK_FONT_SIZE * useLayout().inkScale;
   const labels = axisLabels(box, lens, size, fontSize);
   const textsWhere = (isName: boolean): ReactNode =>
@@ -45,7 +45,7 @@ export function AxisLabels({ box, lens, size }: Props): ReactNode {
       </Svg>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   overlay: { position: 'absolute', top: 0, left: 0, pointerEvents: 'none', userSelect: 'none' },

@@ -27,7 +27,7 @@ function wallsOf(box: Box): (LinesLayer & { axis: number; side: number })[] {
 /** The layers in their numbered box, as one camera sees them. Only the far walls carry a grid. */
 export const SceneView = memo(function SceneView({ box, layers, camera, size }: Props): ReactNode {
   const walls = useMemo(() => wallsOf(box), [box]);
-  const lens = lensOf(camera, box.extent, size);
+  const lens = useMemo(() => lensOf(camera, box.extent, size), [camera, box, size]);
   const nearWalls = walls.filter(({ axis, side }) => side * lens.eye[axis] > 0);
   return (
     <>

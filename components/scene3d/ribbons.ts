@@ -1,4 +1,4 @@
-import { BufferGeometry, Float32BufferAttribute } from 'three';
+import { BufferAttribute, BufferGeometry } from 'three';
 
 import type { SpaceLine } from '@/services/geometry/space/types';
 
@@ -43,33 +43,44 @@ const fragmentShader = /* glsl */ `
 
 export const ribbonShader = { vertexShader, fragmentShader };
 
+/** The two triangles that join a rung to the one before, counted from its first vertex. */
+const QUAD = [-2, 0, -1, -1, 0, 1];
+
 export function ribbonGeometry(lines: SpaceLine[]): BufferGeometry {
-  const positions: number[] = [];
-  const headings: number[] = [];
-  const offsets: number[] = [];
-  const indices: number[] = [];
+  const rungs = lines.reduce((count, line) => count + line.length + 2, 0);
+  const positions = new Float32Array(6 * rungs);
+  const headings = new Float32Array(6 * rungs);
+  const offsets = new Float32Array(4 * rungs);
+  const indices = new Uint32Array(QUAD.length * (rungs - lines.length));
+  let vertex = 0;
+  let corner = 0;
 
   /** A pair of vertices across the ribbon. `cap` pushes it past an end, to round that off. */
   function addRung(line: SpaceLine, index: number, cap: number): void {
-    const before = line[index - 1] ?? line[index];
-    const after = line[index + 1] ?? line[index];
-    const first = positions.length / 3;
-    for (const side of [-1, 1]) {
-      positions.push(line[index][0], line[index][1], line[index][2]);
-      headings.push(after[0] - before[0], after[1] - before[1], after[2] - before[2]);
-      offsets.push(cap, side);
+    const here = line[index];
+    const before = line[Math.max(index - 1, 0)];
+    const after = line[Math.min(index + 1, line.length - 1)];
+    if (cap >= 0) {
+      for (let i = 0; i < QUAD.length; i++) indices[corner++] = vertex + QUAD[i];
     }
-    if (cap >= 0) indices.push(first - 2, first, first - 1, first - 1, first, first + 1);
+    for (let side = -1; side <= 1; side += 2, vertex++) {
+      for (let axis = 0; axis < 3; axis++) {
+        positions[3 * vertex + axis] = here[axis];
+        headings[3 * vertex + axis] = after[axis] - before[axis];
+      }
+      offsets[2 * vertex] = cap;
+      offsets[2 * vertex + 1] = side;
+    }
   }
 
   for (const line of lines) {
     addRung(line, 0, -1);
-    line.forEach((_, index) => addRung(line, index, 0));
+    for (let index = 0; index < line.length; index++) addRung(line, index, 0);
     addRung(line, line.length - 1, 1);
   }
   return new BufferGeometry()
-    .setAttribute('position', new Float32BufferAttribute(positions, 3))
-    .setAttribute('heading', new Float32BufferAttribute(headings, 3))
-    .setAttribute('offset', new Float32BufferAttribute(offsets, 2))
-    .setIndex(indices);
+    .setAttribute('position', new BufferAttribute(positions, 3))
+    .setAttribute('heading', new BufferAttribute(headings, 3))
+    .setAttribute('offset', new BufferAttribute(offsets, 2))
+    .setIndex(new BufferAttribute(indices, 1));
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { layoutPhrase, type Phrase, phraseText } from '@/services/formula/typeset/phrase';
@@ -18,7 +18,7 @@ interface Props {
 const SMALLEST_FONT_SIZE = 12;
 
 /** The equation over a view. Its height is fixed, so that the view holds still as it changes. */
-export function Caption({ phrase, ...typeset }: Props): ReactNode {
+export const Caption = memo(function Caption({ phrase, ...typeset }: Props): ReactNode {
   const [room, onLayout] = useSize();
   const size = useLayout().isLarge ? 26 : 18;
   const box = truncated(
@@ -30,7 +30,7 @@ export function Caption({ phrase, ...typeset }: Props): ReactNode {
       <Typeset box={centredOnAxis(box)} label={phraseText(phrase)} size={size} {...typeset} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   caption: { alignItems: 'center', justifyContent: 'center', marginHorizontal: space.sm },

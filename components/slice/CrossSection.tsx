@@ -1,8 +1,8 @@
 import { memo, type ReactNode, useMemo } from 'react';
 
-import { describeGraph } from '@/services/expression/describe';
 import type { CompiledFormula } from '@/services/formula/evaluation/compile';
 import type { Tree } from '@/services/formula/tree';
+import type { Bounds } from '@/services/geometry/types';
 import { useExpression } from '@/stores/hooks';
 
 import { SaveButton } from '../favorites/SaveButton';
@@ -16,45 +16,33 @@ import { SectionViews } from './SectionViews';
 interface Props {
   tree: Tree;
   formula: CompiledFormula;
+  domain: Bounds;
+  resolution: number;
 }
 
 export const TITLE = 'Cross Section';
 
-export const CrossSection = memo(function CrossSection({ tree, formula }: Props): ReactNode {
+function SaveSection(): ReactNode {
+  const [expression] = useExpression('slice');
+  return <SaveButton plot={{ expression, compareWith: null }} />;
+}
+
+/** Builds the surface. Its parts each follow the plane, so that sliding renders nothing else. */
+export const CrossSection = memo(function CrossSection(props: Props): ReactNode {
+  const { tree, formula, domain, resolution } = props;
   const isCramped = useIsCramped();
-  const [expression, edit] = useExpression('slice');
-  const { domain, resolution, plane } = expression.params;
   const surfaces = useMemo(() => [{ formula }], [formula]);
   const { box, layers } = useFullSurfaces(surfaces, domain, resolution);
-  const { type, c } = plane;
-  const section = useMemo(
-    () => ({ tree, formula, box, plane: { type, c } }),
-    [tree, formula, box, type, c],
-  );
-
   return (
     <Screen
       isStacked={!isCramped}
       header={
         <BackHeader title={TITLE}>
-          <SaveButton plot={{ expression, compareWith: null }} />
+          <SaveSection />
         </BackHeader>
       }
-      plot={
-        <SectionViews
-          description={describeGraph(expression.kind, expression.source)}
-          section={section}
-          typedC={plane.typed}
-          surface={layers[0]}
-        />
-      }
-      below={
-        <PlaneControls
-          box={box}
-          plane={plane}
-          onChange={(next) => edit({ params: { plane: next } })}
-        />
-      }
+      plot={<SectionViews tree={tree} formula={formula} box={box} surface={layers[0]} />}
+      below={<PlaneControls box={box} />}
     />
   );
 });

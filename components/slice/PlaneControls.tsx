@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Plane } from '@/services/expression/plots';
@@ -12,6 +12,7 @@ import {
 } from '@/services/geometry/section/planes';
 import type { Box } from '@/services/geometry/space/types';
 import { tickLabel } from '@/services/geometry/ticks';
+import { useExpression, useStores } from '@/stores/hooks';
 
 import { FieldMessage } from '../formula/FieldMessage';
 import { SliderField } from '../formula/SliderField';
@@ -22,14 +23,32 @@ import { useLayout } from '../ui/useLayout';
 
 interface Props {
   box: Box;
-  plane: Plane;
-  onChange(plane: Plane): void;
 }
 
 const SEGMENTS = PLANE_TYPES.map((type) => ({ value: type, label: `${type} = c` }));
 const SYMBOL = italic('c');
 
-export function PlaneControls({ box, plane, onChange }: Props): ReactNode {
+/** The plane of another type: at the same c if that is inside the box, or else through its middle. */
+function turned(plane: Plane, type: PlaneType, box: Box): Plane {
+  const { min, max, middle } = notchesOf(axisAcross(box, type));
+  const keepsC = type === plane.type || (plane.c > min && plane.c < max);
+  return keepsC ? { ...plane, type } : { type, c: middle, typed: tickLabel(middle) };
+}
+
+const PlaneTypes = memo(function PlaneTypes({ box, type }: Props & { type: PlaneType }): ReactNode {
+  const { workspace } = useStores();
+
+  function turnTo(next: PlaneType): void {
+    const { data, edit } = workspace.getState();
+    edit('slice', { params: { plane: turned(data.slice.params.plane, next, box) } });
+  }
+
+  return <Segmented label="Plane" segments={SEGMENTS} value={type} onChange={turnTo} />;
+});
+
+export function PlaneControls({ box }: Props): ReactNode {
+  const [{ params }, edit] = useExpression('slice');
+  const { plane } = params;
   const { isLarge, isWide } = useLayout();
   const isCramped = useIsCramped();
   const isOneRow = (isLarge || isWide) && !isCramped;
@@ -37,19 +56,15 @@ export function PlaneControls({ box, plane, onChange }: Props): ReactNode {
   const reading = readNumber(plane.typed);
   const error = reading.value === null ? (reading.error ?? 'Type a value for c') : null;
 
-  function turnTo(type: PlaneType): void {
-    if (type === plane.type) return;
-    const notches = notchesOf(axisAcross(box, type));
-    const stillCuts = plane.c > notches.min && plane.c < notches.max && !error;
-    if (stillCuts) onChange({ ...plane, type });
-    else onChange({ type, c: notches.middle, typed: tickLabel(notches.middle) });
+  function moveTo(typed: string): void {
+    edit({ params: { plane: { ...plane, typed, c: readNumber(typed).value ?? plane.c } } });
   }
 
   return (
     <View style={isOneRow ? styles.row : styles.column}>
       {!isCramped && (
         <View style={isOneRow && styles.types}>
-          <Segmented label="Plane" segments={SEGMENTS} value={plane.type} onChange={turnTo} />
+          <PlaneTypes box={box} type={plane.type} />
         </View>
       )}
       <View style={isOneRow && styles.slider}>
@@ -64,7 +79,7 @@ export function PlaneControls({ box, plane, onChange }: Props): ReactNode {
           value={plane.c}
           typed={plane.typed}
           hasError={error !== null}
-          onChange={(typed) => onChange({ ...plane, typed, c: readNumber(typed).value ?? plane.c })}
+          onChange={moveTo}
         />
         <FieldMessage isCompact error={error} />
       </View>

@@ -1,10 +1,11 @@
 import { type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { describeGraph } from '@/services/expression/describe';
 import { phraseText } from '@/services/formula/typeset/phrase';
 import { sectionEquations } from '@/services/geometry/section/equations';
 import { type Section, traceWholeSection } from '@/services/geometry/section/traceSection';
-import { useDetail } from '@/stores/hooks';
+import { useDetail, useExpression } from '@/stores/hooks';
 
 import type { SurfaceLayer } from '../scene3d/layers';
 import { PlotNotice } from '../ui/PlotNotice';
@@ -16,32 +17,36 @@ import { sectionNotice } from './sectionNotice';
 import { SectionPlot } from './SectionPlot';
 import { SectionScene } from './SectionScene';
 
-interface Props {
-  /** Of the surface. */
-  description: string;
-  section: Section;
-  typedC: string;
+interface Props extends Omit<Section, 'plane'> {
   surface: SurfaceLayer;
 }
 
 /** One section curve, shown on its surface and laid flat. */
-export function SectionViews({ description, section, typedC, surface }: Props): ReactNode {
+export function SectionViews({ tree, formula, box, surface }: Props): ReactNode {
   const { isWide, isShort } = useLayout();
   const isCramped = useIsCramped();
   const isSideBySide = isWide || (isShort && isCramped);
   const hasRoom = !isShort && !isCramped;
+
+  const [{ kind, source, params }] = useExpression('slice');
+  const { type, c, typed } = params.plane;
+  const section = useMemo(
+    () => ({ tree, formula, box, plane: { type, c } }),
+    [tree, formula, box, type, c],
+  );
+  const surfaceEquation = useMemo(() => ['z = ', tree], [tree]);
   const detail = useDetail();
   const traced = useMemo(() => traceWholeSection(section, detail), [section, detail]);
-  const equations = sectionEquations(section, typedC);
+  const equations = sectionEquations(section, typed);
   const planeText = phraseText(equations.plane);
   const notice = sectionNotice(section, traced);
 
   return (
     <View style={[styles.pane, isSideBySide && styles.sideBySide]}>
       <View style={styles.pane}>
-        {hasRoom && <Caption phrase={equations.surface} color={colors.text} />}
+        {hasRoom && <Caption phrase={surfaceEquation} color={colors.text} />}
         <SectionScene
-          description={`${description} cut by the plane ${planeText}`}
+          description={`${describeGraph(kind, source)} cut by the plane ${planeText}`}
           section={section}
           surface={surface}
           polylines={traced.polylines}

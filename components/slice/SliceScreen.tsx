@@ -25,6 +25,9 @@ export function SliceScreen(): ReactNode {
   const [expression] = useExpression('slice');
   const { tree, compiled } = useParsed(expression.source, expression.kind);
   const isParsed = useIsParserReady();
-  if (tree && compiled) return <CrossSection tree={tree} formula={compiled} />;
+  const { domain, resolution } = expression.params;
+  if (tree && compiled) {
+    return <CrossSection tree={tree} formula={compiled} domain={domain} resolution={resolution} />;
+  }
   return <Screen isStacked header={<BackHeader title={TITLE} />} plot={isParsed && NO_SURFACE} />;
 }

@@ -3,12 +3,14 @@ import { axisAcross, isInBox } from '@/services/geometry/section/planes';
 import { isCutBeyondBox, type Section } from '@/services/geometry/section/traceSection';
 import { formatNumber } from '@/services/numbers/format';
 
+import { INTRICATE_NOTICE } from '../curve/curveNotice';
 import type { Notice } from '../ui/PlotNotice';
 
 /** Why one or both views show no section curve, if that is so. */
 export function sectionNotice(section: Section, traced: Contour): Notice | null {
   const { box, plane } = section;
   if (traced.isEverywhere) return { message: 'The whole surface lies in this plane' };
+  if (traced.isPartial) return INTRICATE_NOTICE;
   const hasCurve = traced.polylines.length > 0;
   if (hasCurve && isInBox(box, plane)) return null;
   if (hasCurve || isCutBeyondBox(section)) {

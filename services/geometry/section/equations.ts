@@ -16,10 +16,9 @@ function writtenValue(c: number, typed: string): Tree {
 export function sectionEquations(
   { tree, plane }: Section,
   typedC: string,
-): Record<'surface' | 'plane' | 'curve', Phrase> {
+): Record<'plane' | 'curve', Phrase> {
   const c = writtenValue(plane.c, typedC);
   return {
-    surface: ['z = ', tree],
     plane: [`${plane.type} = `, c],
     curve: plane.type === 'z' ? [tree, ' = ', c] : ['z = ', substitute(tree, plane.type, c)],
   };

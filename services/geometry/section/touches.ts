@@ -1,7 +1,6 @@
 import type { CompiledFormula } from '../../formula/evaluation/compile';
 import { cornerAt, evenSteps, sampleLattice } from '../lattice';
 import { nearestOnPolylines, pointsOf, polylineOf } from '../polylines';
-import type { Profile } from '../profile';
 import type { Bounds, Frame, Polyline } from '../types';
 import { boundsAround, centreOf, pixelOf, spansOf } from '../viewport';
 
@@ -11,12 +10,7 @@ const NEARLY_ZERO = 1e-6;
 const SAME_PLACE_PIXELS = 3;
 const MOST_SCRAP_POINTS = 8;
 
-/** Any closer, and rounding would smear a point into a stretch. */
-const HALVINGS = 24;
-const POINT_HEIGHT_SHARE = 1e-3;
-const MOST_POINTS = 64;
-
-/** What clipping leaves of a curve that only grazes the region stands for one point. */
+/** A line of a pixel or two, left where a plane only grazes a surface, stands for one point. */
 function pointIfScrap(line: Polyline, frame: Frame): Polyline {
   if (line.length > 2 * MOST_SCRAP_POINTS) return line;
   const around = boundsAround(pointsOf(line));
@@ -63,25 +57,8 @@ export function withBorderTouches(
   return lines;
 }
 
-/** The points of a profile that is defined only at points, as where a plane grazes a dome's rim. */
-export function lonePoints(profile: Profile, { xMin, xMax, yMin, yMax }: Bounds): Polyline[] {
-  let width = xMax - xMin;
-  let starts = [xMin];
-  for (let step = 0; step < HALVINGS; step++) {
-    const half = width / 2;
-    starts = starts
-      .flatMap((start) => [start, start + half])
-      .filter((start) => {
-        const { low, high } = profile.enclose(start, start + half);
-        return high >= yMin && low <= yMax;
-      });
-    if (starts.length > 2 * MOST_POINTS) return [];
-    width = half;
-  }
-  return starts
-    .filter((start, index) => !(start - starts[index - 1] < 2 * width))
-    .flatMap((start) => {
-      const { low, high } = profile.enclose(start, start + width);
-      return high - low < POINT_HEIGHT_SHARE * (yMax - yMin) ? [[start, low]] : [];
-    });
+/** A curve that is nothing but scraps, as where a plane grazes a dome's rim, as its points. */
+export function pointsIfScraps(traced: Polyline[], frame: Frame): Polyline[] {
+  const points = traced.map((line) => pointIfScrap(line, frame));
+  return points.every((line) => line.length === 2) ? points : traced;
 }

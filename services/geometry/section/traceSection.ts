@@ -10,7 +10,7 @@ import { alongX, alongY, type Profile } from '../profile';
 import type { Box } from '../space/types';
 import type { Bounds, Frame } from '../types';
 import { type CuttingPlane, faceOf, isInBox, sectionViewport } from './planes';
-import { lonePoints, withBorderTouches } from './touches';
+import { pointsIfScraps, withBorderTouches } from './touches';
 
 /** A surface z = f(x, y) over the floor of its box, and a plane through it. */
 export interface Section {
@@ -37,9 +37,8 @@ function profileOf({ formula, plane }: Section): Profile {
 
 function uprightCurve(section: Section, frame: Frame, region: Bounds): Contour {
   if (!isInBox(section.box, section.plane)) return NOTHING;
-  const profile = profileOf(section);
-  const polylines = sampleCurve(profile, frame, region);
-  return { ...NOTHING, polylines: polylines.length > 0 ? polylines : lonePoints(profile, region) };
+  const polylines = sampleCurve(profileOf(section), frame, region);
+  return { ...NOTHING, polylines: pointsIfScraps(polylines, frame) };
 }
 
 /** Where the plane meets the surface, as far as that is in the frame and over the domain. */

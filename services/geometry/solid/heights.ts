@@ -1,6 +1,7 @@
 import { extent, pairs, range } from 'd3-array';
 
 import { survey } from '../../integration/survey';
+import { clamp } from '../../numbers/clamp';
 import { evenSteps } from '../lattice';
 import { isGap, MAX_PLOTTED_VALUE } from '../limits';
 import type { Profile } from '../profile';
@@ -8,15 +9,16 @@ import { findCut } from '../refine/cuts';
 import { bulkOf } from '../spread';
 import type { HeightRange } from '../surface/heightRange';
 import type { Range } from '../types';
-import { mirrored, type Revolution } from './revolution';
+import { interiorOf, mirrored, type Revolution } from './revolution';
 
 /** A prime, so that breaks at round numbers fall inside cells. */
 const CELLS = 251;
+const END_MARGIN = 1e-10;
 const PROBES = 16;
 const HALVINGS = 30;
 const POLE_TAIL_SHARE = 0.04;
 /** Heights below this are what rounding leaves of a curve that is really y = 0. */
-const ROUNDING_NOISE = 1e-15;
+export const ROUNDING_NOISE = 1e-15;
 
 /** The values that the curve approaches beside a break in a cell, or takes across it if it is whole. */
 function limitsWithin(curve: Profile, { min, max }: Range): number[] {
@@ -40,10 +42,11 @@ export function heightsOf(revolution: Revolution): HeightRange {
     return high - low === Infinity;
   });
 
+  const inside = interiorOf(interval, END_MARGIN);
   // Samples very near a removable point are only rounding error, so limits stand in for them.
-  const places = survey(curve, interval, [...edges]).filter(
-    (x) => !unbounded.some(({ min, max }) => x > min && x < max),
-  );
+  const places = survey(curve, interval, [...edges])
+    .map((x) => clamp(x, inside.min, inside.max))
+    .filter((x) => !unbounded.some(({ min, max }) => x > min && x < max));
   const limits = unbounded.flatMap((cell) => limitsWithin(curve, cell));
   const samples = places.map(curve.valueAt).filter(Number.isFinite);
   const [min = 0, max = 0] = extent([0, ...samples, ...limits]);

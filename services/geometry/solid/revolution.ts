@@ -67,6 +67,12 @@ export function highestOf(profiles: Profile[], ceiling = Infinity): Profile {
   };
 }
 
+/** An interval without its very ends, where a step such as floor(x) takes a value that sweeps nothing. */
+export function interiorOf({ min, max }: Range, marginShare: number): Range {
+  const margin = (max - min) * marginShare;
+  return { min: min + margin, max: max - margin };
+}
+
 export function crossesYAxis({ min, max }: Range): boolean {
   return min < 0 && max > 0;
 }

@@ -11,7 +11,7 @@ import { boundsAbout, centreOf, spansOf } from '../viewport';
 import { heightsOf } from './heights';
 import { lathe } from './lathe';
 import { type Outline, piecesOf, regionOutlines, skinOutlines } from './outlines';
-import type { Revolution } from './revolution';
+import { interiorOf, type Revolution } from './revolution';
 import { solidBox } from './solidBox';
 
 /** The region that is turned, in the xy-plane. */
@@ -40,6 +40,7 @@ export interface Solid {
 /** The axis runs a little beyond the box, by this share of the box's longest side. */
 const AXIS_OVERHANG = 0.2;
 const STRIPS = 16;
+const STRIP_MARGIN = 1e-4;
 const FLAT_ROOM = 1.3;
 /** A flat region more slender than this is stretched to fill its view. */
 const MOST_SLENDER = 4;
@@ -55,7 +56,8 @@ function trianglesUnder(outline: Outline): Point[] {
 }
 
 function stripsOf({ curve, interval }: Revolution, heights: Range): Point[][] {
-  return Array.from(evenSteps(interval.min, interval.max, STRIPS))
+  const { min, max } = interiorOf(interval, STRIP_MARGIN);
+  return Array.from(evenSteps(min, max, STRIPS))
     .map((x) => ({ x, y: clamp(curve.valueAt(x), heights.min, heights.max) }))
     .filter(({ y }) => Math.abs(y) > 0)
     .map((top) => [{ x: top.x, y: 0 }, top]);

@@ -1,8 +1,9 @@
 import { createEnclosure } from '../../formula/evaluation/enclosure';
 import { findBreaks } from '../../integration/breaks';
 import { integrate, type NoIntegral } from '../../integration/integrate';
+import { survey } from '../../integration/survey';
 import type { Profile } from '../profile';
-import { heightsOf } from './heights';
+import { ROUNDING_NOISE } from './heights';
 import { crossesYAxis, radiiOf, type Revolution, shellReach } from './revolution';
 
 export type Volume = number | NoIntegral;
@@ -57,6 +58,7 @@ export function volumeOf(revolution: Revolution): Volume {
   const volume = integralOf(revolution);
   if (volume !== 'unsettled') return volume;
   // A curve that is zero but for rounding, as sin²x + cos²x − 1 is, has no figures to settle.
-  const { min, max } = heightsOf(revolution);
-  return min === max ? 0 : volume;
+  const { curve, interval } = revolution;
+  const isFlat = survey(curve, interval).every((x) => Math.abs(curve.valueAt(x)) < ROUNDING_NOISE);
+  return isFlat ? 0 : volume;
 }

@@ -18,7 +18,11 @@ export function toBoxCoordinate({ min, max }: Range, value: number): number {
 }
 
 export function toBox({ axes }: Box, point: Triple): Triple {
-  return point.map((value, axis) => toBoxCoordinate(axes[axis], value)) as Triple;
+  return [
+    toBoxCoordinate(axes[0], point[0]),
+    toBoxCoordinate(axes[1], point[1]),
+    toBoxCoordinate(axes[2], point[2]),
+  ];
 }
 
 /** The box of a surface z = f(x, y). */

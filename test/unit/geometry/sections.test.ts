@@ -67,7 +67,7 @@ test.each([
   const lengths = lines.flatMap((line) =>
     line.slice(1).map(({ x, y }, i) => Math.hypot(x - line[i].x, y - line[i].y)),
   );
-  expect(lengths.reduce((sum, part) => sum + part, 0)).toBeCloseTo(length, 1);
+  expect(lengths.reduce((sum, part) => sum + part, 0) / length).toBeCloseTo(1, 2);
 });
 
 test.each([

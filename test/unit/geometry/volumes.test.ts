@@ -163,6 +163,7 @@ test.each([
   ['1/sqrt(-x ln(x))', 'x', 0, 0.5, 'unsettled'],
   ['e^x', 'x', 0, 1000, 'unsettled'],
   ['sin(10^6x)', 'x', 0, 1000, 'unsettled'],
+  ['1/(x-x)', 'x', 1, 3, 'unsettled'],
   ['0', 'x', 0, 1, 0],
   ['sin(x)^2+cos(x)^2-1', 'x', 0, 2, 0],
   ['x-x', 'y', -1, 1, 0],
