@@ -67,9 +67,12 @@ export const FavoriteRow = memo(function FavoriteRow(props: Props): ReactNode {
                   color={colors.text}
                 />
               </View>
-              <Text variant="caption" color={colors.muted} numberOfLines={1}>
-                {KIND_NAMES[kind]} · {day}
-              </Text>
+              <View style={styles.facts}>
+                <Text variant="caption" color={colors.muted} numberOfLines={1} style={styles.kind}>
+                  {KIND_NAMES[kind]}
+                </Text>
+                <Text variant="caption" color={colors.muted}>{` · ${day}`}</Text>
+              </View>
             </View>
           </Touchable>
           <IconButton
@@ -104,5 +107,7 @@ const styles = StyleSheet.create({
   words: { flex: 1, alignSelf: 'stretch', paddingVertical: space.md - 1 },
   // A name in a right-to-left script lines up with the rest.
   name: { alignSelf: 'flex-start', maxWidth: '100%' },
+  facts: { flexDirection: 'row' },
+  kind: { flexShrink: 1 },
   formula: { flex: 1, justifyContent: 'center' },
 });

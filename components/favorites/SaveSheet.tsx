@@ -31,6 +31,8 @@ export function SaveSheet({ plot, savedAs, onClose }: Props): ReactNode {
 
   function openFavorites(): void {
     onClose();
+    // From a pushed screen, navigating alone would stack a second set of tabs on it.
+    if (router.canDismiss()) router.dismissAll();
     router.navigate('/favorites');
   }
 

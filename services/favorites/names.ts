@@ -8,13 +8,15 @@ const MAX_NAME_LENGTH = 40;
 /** Room for 40 of the longest emoji, but not for accents piled up without end. */
 const MAX_CODE_UNITS = 16 * MAX_NAME_LENGTH;
 
-const VISIBLE = /[^\s\p{Default_Ignorable_Code_Point}]/u;
+/** Anything but spaces, joiners, direction marks and the like. */
+const VISIBLE = /[^\s\u00AD\u200C-\u200F\u202A-\u202E\u2060-\u206F\u3164\uFE00-\uFE0F]/;
+const SPACES_AND_CONTROLS = /[\s\0-\x1F\x7F-\x9F]+/g;
 
 function cleanName(typed: string): string {
   return typed
     .normalize('NFC')
     .replace(/[\u200B\uFEFF]/g, '')
-    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .replace(SPACES_AND_CONTROLS, ' ')
     .trim();
 }
 

@@ -125,10 +125,10 @@ test('a full list is searched and scrolled, and refuses more before a name is ty
   await page.getByRole('searchbox').fill('torus');
   await expect(app.text('No matches')).toBeVisible();
 
-  await app.goTo('complex');
-  await app.tap('Save');
+  await app.tap('Clear search', /^Parabola and line 6,/, 'Save');
   await expect(app.text('Favorites are full at 500. Delete one to make room.')).toBeVisible();
   await expect(app.id('field-name')).toBeHidden();
   await app.tap('Open Favorites');
   await expect(app.text('500 saved. The list is full.')).toBeVisible();
+  await expect(page.getByTestId('tab-favorites')).toHaveCount(1);
 });
