@@ -4,7 +4,7 @@ import { describeExpression } from '@/services/expression/describe';
 import { whatIsNeeded } from '@/services/formula/parse';
 import type { Revolution } from '@/services/geometry/solid/revolution';
 import { readInterval } from '@/services/geometry/solid/readInterval';
-import { useExpression } from '@/stores/hooks';
+import { useExpression, useIsTyping } from '@/stores/hooks';
 
 import { SaveButton } from '../favorites/SaveButton';
 import { PlotField } from '../formula/PlotField';
@@ -36,6 +36,7 @@ const NO_CURVE = (
 
 export function RevolveScreen(): ReactNode {
   const { isWide, isLarge } = useLayout();
+  const hasSpareRoom = !useIsTyping() && isWide && isLarge;
   const isCramped = useIsCramped();
   const [expression, edit] = useExpression('revolution');
   const settled = useSettled(expression);
@@ -85,7 +86,7 @@ export function RevolveScreen(): ReactNode {
           )}
           <IntervalFields typed={expression.params.typed} errors={errors} onChange={typeEnds} />
           <VolumeCard revolution={revolution} curve={formula.tree} typed={typed} needs={needs} />
-          {isWide && isLarge && solid && <RegionCard region={solid.flat} axis={axis} />}
+          {hasSpareRoom && solid && <RegionCard region={solid.flat} axis={axis} />}
         </>
       }
     />
