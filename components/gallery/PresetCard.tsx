@@ -1,14 +1,12 @@
 import { memo, type ReactNode } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
-import { PICTURES } from '@/assets/presets';
+import pictures from '@/assets/presets/pictures.json';
 import { describeExpression, KIND_NAMES } from '@/services/expression/describe';
-import { plotPhrase } from '@/services/expression/plotPhrase';
 import { homeSlotOf } from '@/services/expression/workspace';
 import type { Preset } from '@/services/presets/presets';
 
-import { useIsParserReady } from '../formula/ParserProvider';
-import { TypesetPhrase } from '../formula/TypesetPhrase';
+import { PlotFormula } from '../favorites/PlotFormula';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { colors, radius, space } from '../ui/theme';
@@ -20,14 +18,14 @@ interface Props {
   onOpen(preset: Preset): void;
 }
 
+const PICTURE_URIS: Record<string, string> = pictures;
 /** As a share of the card's width. */
-const PICTURE_HEIGHT = 0.64;
+const PICTURE_HEIGHT = 0.63;
+const PADDING = space.md;
 
 export const PresetCard = memo(function PresetCard({ preset, width, onOpen }: Props): ReactNode {
   const { id, name, expression } = preset;
   const kindName = KIND_NAMES[homeSlotOf(expression)];
-  const isParserReady = useIsParserReady();
-  const phrase = isParserReady && plotPhrase({ expression, compareWith: null });
 
   return (
     <Touchable
@@ -41,7 +39,7 @@ export const PresetCard = memo(function PresetCard({ preset, width, onOpen }: Pr
           {kindName}
         </Text>
         <Image
-          source={PICTURES[id]}
+          source={{ uri: PICTURE_URIS[id] }}
           resizeMode="contain"
           fadeDuration={0}
           style={[styles.picture, { height: Math.round(PICTURE_HEIGHT * width) }]}
@@ -50,15 +48,14 @@ export const PresetCard = memo(function PresetCard({ preset, width, onOpen }: Pr
           {name}
         </Text>
         <View style={styles.formula}>
-          {phrase && (
-            <TypesetPhrase
-              phrase={phrase}
-              fractions="inline"
-              isCentred
-              size={15}
-              color={colors.muted}
-            />
-          )}
+          <PlotFormula
+            expression={expression}
+            compareWith={null}
+            width={width - 2 * PADDING}
+            size={15}
+            smallestSize={9.5}
+            color={colors.muted}
+          />
         </View>
       </Card>
     </Touchable>
@@ -67,8 +64,8 @@ export const PresetCard = memo(function PresetCard({ preset, width, onOpen }: Pr
 
 const styles = StyleSheet.create({
   button: { flexGrow: 1, borderRadius: radius.lg, outlineOffset: 0 },
-  card: { flexGrow: 1, gap: 0, paddingHorizontal: space.md, paddingTop: 10, paddingBottom: 6 },
-  picture: { width: '100%', marginTop: space.xs, marginBottom: space.sm },
+  card: { flexGrow: 1, gap: 0, paddingHorizontal: PADDING, paddingTop: 10, paddingBottom: 6 },
+  picture: { width: '100%', marginTop: 6, marginBottom: space.sm },
   // Tabular figures would widen the hyphens too.
   name: { flexGrow: 1, fontSize: 14, fontVariant: ['proportional-nums'] },
   formula: { height: 26, justifyContent: 'center' },

@@ -11,7 +11,7 @@ export const COMPLEX_FIGURES = [
     'heptadecagon',
     'polygon',
   ]),
-  complex('Spiral of powers', { mode: 'power', k: 10, typed: { z: '1+2i/3', k: '10' } }, [
+  complex('Spiral of powers', { mode: 'power', k: 6, typed: { z: '1+i', k: '6' } }, [
     'de Moivre',
     'logarithmic spiral',
   ]),
