@@ -6,8 +6,9 @@ import { italic } from '@/services/formula/typeset/box';
 
 import { FieldMessage } from '../formula/FieldMessage';
 import { SliderField } from '../formula/SliderField';
+import type { SliderProps } from '../ui/Slider';
 
-interface Props {
+interface Props extends Pick<SliderProps, 'onSlidingChange'> {
   name: string;
   min: number;
   max: number;

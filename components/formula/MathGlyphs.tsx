@@ -1,3 +1,4 @@
+import { group } from 'd3-array';
 import { memo, type ReactNode } from 'react';
 import { G, Path, Text } from 'react-native-svg';
 
@@ -15,16 +16,9 @@ interface Props {
   y: number;
 }
 
-/** Neighbouring glyphs of one style, which a single element can draw. */
+/** The glyphs of each style, which a single element can draw since each has its own place. */
 function runsOf(glyphs: Glyph[]): Glyph[][] {
-  const runs: Glyph[][] = [];
-  glyphs.forEach((glyph, index) => {
-    const previous = glyphs[index - 1];
-    const continues = previous?.isItalic === glyph.isItalic && previous.size === glyph.size;
-    if (continues) runs[runs.length - 1].push(glyph);
-    else runs.push([glyph]);
-  });
-  return runs;
+  return [...group(glyphs, ({ isItalic, size }) => `${isItalic} ${size}`).values()];
 }
 
 const Ink = memo(function Ink({ box, size }: Pick<Props, 'box' | 'size'>): ReactNode {

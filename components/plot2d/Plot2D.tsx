@@ -1,14 +1,12 @@
 import { type ReactNode, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Svg } from 'react-native-svg';
 
 import type { Frame, Point, Polyline } from '@/services/geometry/types';
 import { panned, toPlane, type ViewLimits, zoomed } from '@/services/geometry/viewport';
 
-import { GestureSurface } from '../ui/GestureSurface';
 import type { GestureHandlers } from '../ui/plotGesture';
-import { type Axes, describeWindow, XY_AXES } from './axes';
+import { type Axes, XY_AXES } from './axes';
 import { NumberedAxes } from './NumberedAxes';
+import { PlotCanvas } from './PlotCanvas';
 import type { PlotView } from './usePlotView';
 
 /** Something on the plot that a finger has taken hold of. */
@@ -66,26 +64,19 @@ export function Plot2D(props: Props): ReactNode {
   };
 
   return (
-    <GestureSurface
-      testID="plot-2d"
-      aria-label={frame ? `${description}, ${describeWindow(frame, axes)}` : description}
+    <PlotCanvas
+      frame={frame}
+      description={description}
+      axes={axes}
       handlers={handlers}
       onLayout={view.onLayout}
     >
       {frame && (
-        <View aria-hidden style={styles.drawing}>
-          <Svg {...frame.size}>
-            <NumberedAxes frame={frame} axes={axes} ink={props.ink ?? NO_INK}>
-              {props.children}
-            </NumberedAxes>
-            {props.labels}
-          </Svg>
-        </View>
+        <NumberedAxes frame={frame} axes={axes} ink={props.ink ?? NO_INK}>
+          {props.children}
+        </NumberedAxes>
       )}
-    </GestureSurface>
+      {props.labels}
+    </PlotCanvas>
   );
 }
-
-const styles = StyleSheet.create({
-  drawing: { position: 'absolute', top: 0, left: 0, pointerEvents: 'none', userSelect: 'none' },
-});

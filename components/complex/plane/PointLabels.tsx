@@ -13,7 +13,7 @@ import { colors, TOUCH_TARGET } from '../../ui/theme';
 import { useLayout } from '../../ui/useLayout';
 import { visibleEnd } from './Arrow';
 import { HANDLE_RADIUS, ORIGIN } from './ComplexPlane';
-import { PlaneLabel, sizeOfLabel } from './PlaneLabel';
+import { PlaneLabels, sizeOfLabel } from './PlaneLabels';
 
 export interface Named {
   name: string;
@@ -93,7 +93,6 @@ export function PointLabels({ frame, numbers, style, lines }: Props): ReactNode 
       const anchor = visibleEnd(frame, placeOf(first));
       const color = equals.length > 1 ? colors.text : first.color;
       return {
-        name,
         box,
         color,
         anchor,
@@ -110,7 +109,6 @@ export function PointLabels({ frame, numbers, style, lines }: Props): ReactNode 
     ...labels.map(({ anchor }) => ({ ...anchor, width: 1.4 * gap, height: 1.4 * gap, weight: 10 })),
   ];
   const patches = placeLabels(labels, obstacles, frame.size, gap);
-  return labels.map(({ name, box, color }, index) => (
-    <PlaneLabel key={name} box={box} color={color} fontSize={fontSize} patch={patches[index]} />
-  ));
+  const placed = labels.map((label, index) => ({ ...label, fontSize, patch: patches[index] }));
+  return <PlaneLabels labels={placed} />;
 }

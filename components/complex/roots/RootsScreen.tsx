@@ -1,6 +1,5 @@
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDebounce } from 'use-debounce';
 
 import { rootName, rootsOfUnity } from '@/services/complex/modes/rootsOfUnity';
 import { MAX_ROOTS } from '@/services/expression/complex';
@@ -8,7 +7,6 @@ import { useExpression } from '@/stores/hooks';
 
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/Screen';
-import { MOTION_MS } from '../../ui/theme';
 import { useIsCramped } from '../../ui/useIsCramped';
 import { ModeHeader } from '../ModeHeader';
 import { AngleButton } from '../values/AngleButton';
@@ -25,7 +23,8 @@ export function RootsScreen(): ReactNode {
   const isCramped = useIsCramped();
   const roots = useMemo(() => rootsOfUnity(n), [n]);
   // Typesetting every root would hold up a moving slider.
-  const [listed] = useDebounce(roots, MOTION_MS);
+  const [beforeSliding, setBeforeSliding] = useState<typeof roots | null>(null);
+  const listed = useDeferredValue(beforeSliding ?? roots);
   const [tapped, setTapped] = useState(0);
   const chosen = tapped < n ? tapped : 0;
 
@@ -43,6 +42,7 @@ export function RootsScreen(): ReactNode {
                 max={MAX_ROOTS}
                 value={n}
                 typed={typed.n}
+                onSlidingChange={(isSliding) => setBeforeSliding(isSliding ? roots : null)}
                 onChange={(text, value) => edit({ params: { n: value, typed: { n: text } } })}
               />
             </View>

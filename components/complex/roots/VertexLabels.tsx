@@ -12,7 +12,7 @@ import { contains, toPixels } from '@/services/geometry/viewport';
 
 import { colors } from '../../ui/theme';
 import { useLayout } from '../../ui/useLayout';
-import { PlaneLabel, sizeOfLabel } from '../plane/PlaneLabel';
+import { PlaneLabels, sizeOfLabel } from '../plane/PlaneLabels';
 
 interface Props {
   frame: Frame;
@@ -89,7 +89,9 @@ export function VertexLabels({ frame, roots, chosen, style }: Props): ReactNode 
     (found, scheme) => found ?? tryScheme(scheme, roots, frame),
     null,
   );
-  return labels?.map(({ k, ...label }) => (
-    <PlaneLabel key={k} {...label} color={k === chosen ? colors.lime : colors.text} />
-  ));
+  const colored = (labels ?? []).map(({ k, ...label }) => ({
+    ...label,
+    color: k === chosen ? colors.lime : colors.text,
+  }));
+  return <PlaneLabels labels={colored} />;
 }
