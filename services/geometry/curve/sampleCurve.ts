@@ -77,6 +77,7 @@ export function sampleCurve(profile: Profile, frame: Frame, region = frame.bound
     view,
     tolerance,
     evaluations: (WORK_BUDGET * frame.detail) / (profile.cost * columns),
+    budget,
     draw(from, to) {
       if (Number.isNaN(from.y) || Number.isNaN(to.y)) return;
       addSegment(polylines, from.x, finite(from.y), to.x, finite(to.y));

@@ -1,6 +1,7 @@
 import { clamp } from '../../numbers/clamp';
 import type { Profile } from '../profile';
 import { bisect } from '../refine/bisect';
+import type { Budget } from '../refine/budget';
 import { findCut } from '../refine/cuts';
 import type { Point, Range } from '../types';
 
@@ -12,12 +13,15 @@ export interface Tracing {
   tolerance: number;
   /** Roughly how many evaluations one column may use. */
   evaluations: number;
+  /** The profile is charged to this. */
+  budget: Budget;
   draw(from: Point, to: Point): void;
 }
 
 const EVALUATIONS_PER_CUT = 400;
 const MOST_SPLITS = 3;
-const MOST_NARROWINGS = 10;
+const MOST_SPARE_EVALUATIONS = 6000;
+const MOST_NARROWINGS = 12;
 const ISLAND_HALVINGS = 24;
 
 export function pointOn(profile: Profile, x: number): Point {
@@ -97,29 +101,38 @@ function traceIsland(tracing: Tracing, from: Point, to: Point): void {
   if (high - low <= tolerance) draw(point, point);
 }
 
-function traceParts(tracing: Tracing, from: Point, to: Point, splits: number): void {
-  const { profile, view, tolerance, draw } = tracing;
-  const { low, high, unbroken } = profile.enclose(from.x, to.x);
-  if (!(high >= view.min && low <= view.max)) return;
-  if (unbroken) return traceUnbroken(tracing, from, to);
-
-  const middle = pointBetween(profile, from, to);
-  if (mayBreak(profile, from, middle) && mayBreak(profile, middle, to)) {
-    const canSplit = splits >= 1;
-    if (!canSplit && Math.abs(from.y - 2 * middle.y + to.y) <= tolerance) return draw(from, to);
-    // Where breaks are too many to draw, the first stands for the rest.
-    if (splits > -MOST_NARROWINGS) traceParts(tracing, from, middle, splits - 1);
-    if (canSplit) traceParts(tracing, middle, to, splits - 1);
-    return;
-  }
-
-  if (Number.isNaN(from.y) && Number.isNaN(to.y)) traceIsland(tracing, from, to);
-  else traceAroundCut(tracing, from, to);
+function isOutOfSight({ min, max }: Range, values: number[]): boolean {
+  return !values.some((value) => value >= min) || !values.some((value) => value <= max);
 }
 
 /** Draws all that a curve does within one column of pixels: its spikes, swings and breaks. */
-export function traceColumn(tracing: Tracing, from: number, to: number): void {
-  const { profile, evaluations } = tracing;
-  const splits = Math.min(Math.log2(evaluations / EVALUATIONS_PER_CUT), MOST_SPLITS);
-  traceParts(tracing, pointOn(profile, from), pointOn(profile, to), splits);
+export function traceColumn(tracing: Tracing, left: number, right: number): void {
+  const { profile, view, tolerance, evaluations, budget, draw } = tracing;
+  const sureDepth = Math.min(Math.log2(evaluations / EVALUATIONS_PER_CUT), MOST_SPLITS);
+  const reserve = budget.evaluations - Math.min(evaluations / 2, MOST_SPARE_EVALUATIONS);
+
+  function trace(from: Point, to: Point, depth: number): void {
+    const { low, high, unbroken } = profile.enclose(from.x, to.x);
+    if (!(high >= view.min && low <= view.max)) return;
+    if (unbroken) return traceUnbroken(tracing, from, to);
+
+    const middle = pointBetween(profile, from, to);
+    if (!mayBreak(profile, from, middle) || !mayBreak(profile, middle, to)) {
+      const isIsland = Number.isNaN(from.y) && Number.isNaN(to.y);
+      return (isIsland ? traceIsland : traceAroundCut)(tracing, from, to);
+    }
+
+    const hasSpare = budget.evaluations > reserve;
+    // Either the breaks are many or the bounds are loose, and only the samples can tell which.
+    if (depth > sureDepth) {
+      if (Math.abs(from.y - 2 * middle.y + to.y) <= tolerance) return draw(from, to);
+      if (hasSpare && isOutOfSight(view, [from.y, middle.y, to.y])) return;
+    }
+    // Where breaks are too many to draw, the first stands for the rest.
+    const tracesBoth = depth <= sureDepth || hasSpare;
+    if (tracesBoth || depth <= MOST_NARROWINGS) trace(from, middle, depth + 1);
+    if (tracesBoth) trace(middle, to, depth + 1);
+  }
+
+  trace(pointOn(profile, left), pointOn(profile, right), 1);
 }

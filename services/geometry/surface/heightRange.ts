@@ -94,11 +94,13 @@ function heightOfCut(
   side: Side,
   beyond: 'pole' | 'growth',
 ): number | null {
-  const bulk = bulkOf(values, beyond === 'pole' ? POLE_TAIL_SHARE : 0.25);
-  const margin = beyond === 'pole' ? 0 : LEAST_GROWTH_SHOWN * (sampled.max - sampled.min);
+  const bulk = bulkOf(values, 0.25);
+  const widest = beyond === 'pole' ? bulkOf(values, POLE_TAIL_SHARE) : sampled;
+  const margin =
+    beyond === 'pole' ? bulk.max - bulk.min : LEAST_GROWTH_SHOWN * (sampled.max - sampled.min);
   const kept = {
-    min: Math.max(bulk.min - margin, sampled.min),
-    max: Math.min(bulk.max + margin, sampled.max),
+    min: Math.max(bulk.min - margin, widest.min, sampled.min),
+    max: Math.min(bulk.max + margin, widest.max, sampled.max),
   };
   const keptSpan = kept.max - kept.min;
   const allowedExcess = beyond === 'pole' ? 0 : RUNAWAY_RATIO * keptSpan;

@@ -83,6 +83,12 @@ test.each<[string, number[], Arc[]]>([
   ['ln(x)', [-300, 300, -500, 500], [(t) => [exp(-600 + 606 * t), -600 + 606 * t]]],
   ['sqrt(x^2-1)', [0.995, 1.005, -0.005, 0.005], [(t) => [sqrt(1 + t * t), t]]],
   ['1/(x^2-1)', [-500, 500, -500, 500], branches((x) => 1 / (x * x - 1), [-500, -1, 1, 500])],
+  [
+    '1/(x-sin(x))',
+    [-500, 500, -500, 500],
+    [-1, 1].map((side) => graph((x) => 1 / (x - sin(x)), side / 10, side * 500)),
+  ],
+  ['ln(x^2-2x+1)', [-20, 20, -30, 30], branches((x) => 2 * log(abs(x - 1)), [-20, 1, 20])],
   ['(x^3-3x^2+3x-1)/(x-1)^3', [0.95, 1.05, 0.95, 1.05], [graph(() => 1)]],
 ])('y = %s is right in the window %j', (text, [xMin, xMax, yMin, yMax], arcs) => {
   const frame = { ...DEFAULT_FRAME, bounds: { xMin, xMax, yMin, yMax } };

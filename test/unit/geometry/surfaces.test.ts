@@ -89,6 +89,11 @@ describe.each(DOMAINS)('from $xMin to $xMax', (domain) => {
     expect(corners.some(({ z }) => sign * (z - heights[side]) > 10 * span)).toBe(true);
   });
 
+  test('both sides of a strong pole are in the box', () => {
+    const { min, max } = draw('1/x^3', domain).heights;
+    expect(Math.min(-min, max) / (max - min)).toBeGreaterThan(0.15);
+  });
+
   test('a staircase is whole, level treads', () => {
     const { triangles, covered } = draw('floor(x)+floor(y)', domain);
     expect(triangles.filter(([a, b, c]) => a.z !== b.z || b.z !== c.z)).toEqual([]);
