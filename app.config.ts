@@ -39,7 +39,7 @@ const config: ExpoConfig = {
       (name) => !neededPermissions.includes(name),
     ).map((name) => `android.permission.${name}`),
   },
-  web: { output: 'single', favicon: './assets/favicon.png', themeColor: BACKGROUND },
+  web: { output: 'single', themeColor: BACKGROUND },
   plugins: [
     ['expo-router', { sitemap: false }],
     [

@@ -29,16 +29,14 @@ const NEON_TUBE = [
   stroke('white', 0.06, 'opacity="0.8"'),
 ].join('');
 
-const ground = (corner: number) =>
-  `<rect x="-1.5" y="-1.5" width="3" height="3" rx="${corner}" fill="url(#night)"/>`;
+const GROUND = '<rect x="-1.5" y="-1.5" width="3" height="3" fill="url(#night)"/>';
 
 /** `reach` is half the picture's side, where the wave runs from −1 to 1. */
 const ICONS = [
-  { name: 'icon', size: 1024, reach: 1.5, content: ground(0) + NEON_TUBE },
+  { name: 'icon', size: 1024, reach: 1.5, content: GROUND + NEON_TUBE },
   { name: 'adaptive-icon', size: 1024, reach: 2.15, content: NEON_TUBE },
   { name: 'monochrome-icon', size: 1024, reach: 2.15, content: stroke('white', 0.2) },
   { name: 'splash', size: 768, reach: 1.6, content: NEON_TUBE },
-  { name: 'favicon', size: 96, reach: 1.5, content: ground(0.6) + stroke('url(#neon)', 0.36) },
 ];
 
 async function drawIcons() {
