@@ -1,6 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 
 import type { App } from './support/App';
+import { seriousFaults } from './support/axe';
 import { drawnCurve, pixelsOf, spotOf, windowOf } from './support/plots';
 import { expect, test } from './support/test';
 
@@ -56,10 +57,7 @@ test('check 11: x^2 and x have two colours and a legend, and meet at 0 and 1 @ta
   await app.tap('Intersection (0, 0)');
   await expect(app.id('callout')).toContainText('(0, 0)');
   await expectTapToRead(app, 1.15, 0.9, 'Intersection (1, 1)');
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(violations.filter(({ impact }) => impact === 'serious' || impact === 'critical')).toEqual(
-    [],
-  );
+  expect(await seriousFaults(page)).toEqual([]);
 });
 
 test('an error in one formula, or hiding it, leaves the other drawn', async ({ app, page }) => {

@@ -1,6 +1,5 @@
-import { AxeBuilder } from '@axe-core/playwright';
-
 import { manyFavorites, SAMPLE_FAVORITES, storedText } from '../support/sampleFavorites';
+import { seriousFaults } from './support/axe';
 import { expectListed, expectStar, listedNames, saveAs, storeFavorites } from './support/favorites';
 import { centreOf } from './support/Fingers';
 import { pixelsOf } from './support/plots';
@@ -119,9 +118,7 @@ test('a full list is searched and scrolled, and refuses more before a name is ty
 
   await page.getByRole('searchbox').fill('CALCULO 499');
   await expectListed(app, 'Cálculo, tarea 3 499');
-  expect(
-    (await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze()).violations,
-  ).toEqual([]);
+  expect(await seriousFaults(page)).toEqual([]);
   await page.getByRole('searchbox').fill('torus');
   await expect(app.text('No matches')).toBeVisible();
 

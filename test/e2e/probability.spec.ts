@@ -1,6 +1,5 @@
-import { AxeBuilder } from '@axe-core/playwright';
-
 import type { App } from './support/App';
+import { seriousFaults } from './support/axe';
 import { centreOf } from './support/Fingers';
 import { drawnCurve, pixelsOf, spotOf, windowOf } from './support/plots';
 import { expect, test } from './support/test';
@@ -60,10 +59,7 @@ test('check 9: normal range probability @tablet', async ({ app }) => {
   expect(Math.max(...shaded.map(({ x }) => x))).toBeCloseTo(1, 0.7);
   expect(shaded.some(({ x }) => Math.abs(x) < 0.1)).toBe(true);
 
-  const { violations } = await new AxeBuilder({ page: app.page }).analyze();
-  expect(violations.filter(({ impact }) => impact === 'serious' || impact === 'critical')).toEqual(
-    [],
-  );
+  expect(await seriousFaults(app.page)).toEqual([]);
 });
 
 test('the axes hold still under a slider, and refit afterwards only if they must', async ({

@@ -1,5 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 
+import { seriousFaults } from './support/axe';
 import { centreOf } from './support/Fingers';
 import { pixelsOf } from './support/plots';
 import { expect, test } from './support/test';
@@ -42,8 +43,7 @@ test('check 6: y = x on [0, 2] turns into a cone @tablet', async ({ app, page })
     expect(Math.max(...misfits)).toBeLessThan(0.06 * Math.max(...columns));
   }).toPass({ timeout: 15_000 });
 
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(violations.filter(({ impact }) => /serious|critical/.test(impact!))).toEqual([]);
+  expect(await seriousFaults(page)).toEqual([]);
 });
 
 test('a sphere is round, and is still there after a reload', async ({ app, page }) => {

@@ -1,5 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 
+import { seriousFaults } from './support/axe';
 import { centreOf } from './support/Fingers';
 import { difference, drawnCurve, pixelsOf, windowOf } from './support/plots';
 import { expect, test } from './support/test';
@@ -34,8 +35,7 @@ test('check 5: z = 4 cuts the bowl in a circle of radius 2 @tablet', async ({ ap
   if (isWide) expect(box.x).toBeGreaterThanOrEqual(scene.x + scene.width);
   else expect(box.y).toBeGreaterThanOrEqual(scene.y + scene.height);
 
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(violations.filter(({ impact }) => /serious|critical/.test(impact!))).toEqual([]);
+  expect(await seriousFaults(page)).toEqual([]);
 });
 
 test('both views follow a held slider, in a window that holds still', async ({ app, page }) => {

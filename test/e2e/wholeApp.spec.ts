@@ -1,6 +1,6 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import fc from 'fast-check';
 
+import { seriousFaults } from './support/axe';
 import { expect, test } from './support/test';
 import { tour } from './support/tour';
 
@@ -9,16 +9,7 @@ test('axe finds nothing serious on any screen', async ({ app, page }) => {
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await app.open();
   await tour(app, async (place) => {
-    const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-    const serious = violations.filter(
-      ({ impact }) => impact === 'serious' || impact === 'critical',
-    );
-    expect
-      .soft(
-        serious.map(({ id, nodes }) => `${id}: ${nodes[0].html}`),
-        place,
-      )
-      .toEqual([]);
+    expect.soft(await seriousFaults(page), place).toEqual([]);
   });
 });
 
