@@ -1,5 +1,3 @@
-import AxeBuilder from '@axe-core/playwright';
-
 import type { App } from './support/App';
 import { seriousFaults } from './support/axe';
 import { drawnCurve, pixelsOf, spotOf, windowOf } from './support/plots';

@@ -1,5 +1,3 @@
-import AxeBuilder from '@axe-core/playwright';
-
 import { seriousFaults } from './support/axe';
 import { centreOf } from './support/Fingers';
 import { difference, drawnCurve, pixelsOf, windowOf } from './support/plots';
