@@ -32,6 +32,7 @@ const nativeProject = (platform) => ({
 module.exports = {
   // With a cold cache, the first native test waits for all of React Native to be transformed.
   testTimeout: 180_000,
+  maxWorkers: '100%',
   projects: [
     {
       ...shared,

@@ -23,7 +23,7 @@ export default defineConfig({
     { name: 'tablet', use: { viewport: TABLET }, grep: /@tablet/ },
   ],
   webServer: {
-    command: `serve dist --single --no-clipboard --no-request-logging --listen tcp://127.0.0.1:${port}`,
+    command: `serve dist --single --no-clipboard --no-compression --no-request-logging --listen tcp://127.0.0.1:${port}`,
     env: { NO_UPDATE_CHECK: '1' },
     port,
   },

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { nameError } from '@/services/favorites/names';
@@ -6,6 +6,7 @@ import { nameError } from '@/services/favorites/names';
 import { FieldMessage } from '../formula/FieldMessage';
 import { Button } from '../ui/Button';
 import { Row } from '../ui/Row';
+import { getSelectionColors } from '../ui/selectionColors';
 import { colors, fonts, MAX_FONT_SCALE, radius, space } from '../ui/theme';
 
 interface Props {
@@ -14,10 +15,20 @@ interface Props {
   onClose(): void;
 }
 
+/** Android opens the keyboard only after the Modal's window has gained focus. */
+const FOCUS_DELAY_MS = 100;
+
 /** The body of a sheet that asks for a name. */
 export function NameForm({ initialName, onSave, onClose }: Props): ReactNode {
   const [name, setName] = useState(initialName);
   const error = nameError(name);
+  const input = useRef<TextInput>(null);
+
+  // iOS applies selectTextOnFocus on focus(), but not on autoFocus.
+  useEffect(() => {
+    const timeout = setTimeout(() => input.current?.focus(), FOCUS_DELAY_MS);
+    return () => clearTimeout(timeout);
+  }, []);
 
   function save(): void {
     if (error) return;
@@ -29,16 +40,16 @@ export function NameForm({ initialName, onSave, onClose }: Props): ReactNode {
     <>
       <View>
         <TextInput
+          ref={input}
           testID="field-name"
           aria-label="Name"
           aria-invalid={error !== null}
-          autoFocus
           autoComplete="off"
           selectTextOnFocus
           keyboardAppearance="dark"
           enterKeyHint="done"
           submitBehavior="submit"
-          selectionColor={colors.cyan}
+          {...getSelectionColors(colors.cyan)}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           value={name}
           onChangeText={setName}

@@ -7,6 +7,7 @@ import { useStores } from '@/stores/hooks';
 
 import { RevealContext } from '../ui/ControlScroll';
 import { IconButton } from '../ui/IconButton';
+import { getSelectionColors } from '../ui/selectionColors';
 import { colors, fonts, MAX_FONT_SCALE, radius, space, TOUCH_TARGET } from '../ui/theme';
 import { FittedFormula } from './FittedFormula';
 import { Typeset } from './Typeset';
@@ -44,6 +45,7 @@ export function FormulaInput(props: FormulaInputProps): ReactNode {
   const parsed = useParsed(isPlainNumber ? '' : value, kind);
   const [isEditing, inputProps] = useFieldEditor(input, { kind, text: value, parsed, onChange });
   const reveal = useContext(RevealContext);
+  const borderRadius = prefix ? radius.lg : radius.md;
 
   useEffect(() => {
     if (!isEditing) return;
@@ -58,9 +60,9 @@ export function FormulaInput(props: FormulaInputProps): ReactNode {
       style={[
         styles.box,
         prefix ? styles.wideBox : styles.numberBox,
+        { borderRadius },
         isEditing && { borderColor: hasError ? colors.red : color },
         isEditing && kind === 'complex' && styles.widened,
-        hasError && styles.underlined,
       ]}
     >
       {prefix && (
@@ -82,8 +84,9 @@ export function FormulaInput(props: FormulaInputProps): ReactNode {
           autoCorrect={false}
           spellCheck={false}
           disableFullscreenUI
+          disableKeyboardShortcuts
           selectTextOnFocus={kind === 'constant'}
-          selectionColor={color}
+          {...getSelectionColors(color)}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={[styles.input, prefix ? styles.formulaText : styles.numberText]}
           {...inputProps}
@@ -106,6 +109,7 @@ export function FormulaInput(props: FormulaInputProps): ReactNode {
         />
       )}
       {props.accessory}
+      {hasError && <View style={[styles.underline, { borderRadius }]} />}
     </View>
   );
 }
@@ -124,17 +128,24 @@ const styles = StyleSheet.create({
     height: 52,
     paddingLeft: space.md,
     paddingRight: space.xs,
-    borderRadius: radius.lg,
   },
   numberBox: {
     width: 76,
     height: TOUCH_TARGET,
     paddingHorizontal: space.xs,
-    borderRadius: radius.md,
   },
   // The field being edited takes most of a shared row.
   widened: { minWidth: '64%' },
-  underlined: { borderBottomWidth: 3, borderBottomColor: colors.red, paddingTop: 2 },
+  // An overlay: resizing a focused input with selectTextOnFocus makes Android select all its text.
+  underline: {
+    position: 'absolute',
+    inset: -1,
+    borderWidth: 1,
+    borderBottomWidth: 3,
+    borderColor: 'transparent',
+    borderBottomColor: colors.red,
+    pointerEvents: 'none',
+  },
   text: { flex: 1, alignSelf: 'stretch' },
   // The box's border shows focus.
   input: {

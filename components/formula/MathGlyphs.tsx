@@ -33,6 +33,8 @@ const Ink = memo(function Ink({ box, size }: Pick<Props, 'box' | 'size'>): React
           y={positions(run, 'y')}
           fontFamily={run[0].isItalic ? fonts.mathItalic : fonts.math}
           fontSize={run[0].size * size}
+          // Android would add pair kerning to the explicit x positions.
+          kerning={0}
         >
           {run.map(({ character }) => character).join('')}
         </Text>

@@ -41,7 +41,6 @@ export function SliderField({
         label={`${slider.label}, typed`}
         kind="constant"
         value={typed}
-        color={slider.color}
         hasError={hasError}
         onChange={onChange}
       />

@@ -24,6 +24,9 @@ interface Field {
   onChange(text: string): void;
 }
 
+/** Android echoes each selection set from JavaScript, possibly after the next key press. */
+const SELECTION_ECHO_TIMEOUT_MS = 150;
+
 /** Connects a text input to the formula keyboard. Returns whether it is being edited, and its props. */
 export function useFieldEditor(
   input: RefObject<TextInput | null>,
@@ -36,11 +39,13 @@ export function useFieldEditor(
   const state = useRef<FieldState>({ text, start: text.length, end: text.length });
   // A selection that stays controlled makes the native caret jump, so this one lasts a frame.
   const [selection, setSelection] = useState<TextInputProps['selection']>();
+  const ignoreSelectionUntil = useRef(0);
 
   function press(action: KeyAction): void {
     const next = applyKey(state.current, action, kind);
     if (next.text !== state.current.text) onChange(next.text);
     state.current = next;
+    ignoreSelectionUntil.current = Date.now() + SELECTION_ECHO_TIMEOUT_MS;
     setSelection({ start: next.start, end: next.end });
     input.current?.focus();
   }
@@ -85,9 +90,11 @@ export function useFieldEditor(
     onFocus: attach,
     onSubmitEditing: keyboard.getState().close,
     onSelectionChange({ nativeEvent }) {
+      if (Date.now() < ignoreSelectionUntil.current) return;
       state.current = { ...state.current, ...nativeEvent.selection };
     },
     onKeyPress({ nativeEvent }) {
+      ignoreSelectionUntil.current = 0;
       if (nativeEvent.key === 'Escape') keyboard.getState().close();
     },
   };

@@ -3,6 +3,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { getSelectionColors } from './selectionColors';
 import { colors, fonts, MAX_FONT_SCALE, radius, space, TOUCH_TARGET } from './theme';
 
 interface Props {
@@ -26,7 +27,7 @@ export function SearchField({ label, value, onChange }: Props): ReactNode {
         autoCorrect={false}
         keyboardAppearance="dark"
         enterKeyHint="search"
-        selectionColor={colors.cyan}
+        {...getSelectionColors(colors.cyan)}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         value={value}
         onChangeText={onChange}

@@ -47,7 +47,14 @@ export function Sheet({ title, children, list, footer, onClose }: Props): ReactN
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       onRequestClose={isTyping ? closeKeyboard : onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, isLarge && styles.centred]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[
+          styles.scrim,
+          isLarge && styles.centred,
+          { paddingLeft: insets.left, paddingRight: insets.right },
+        ]}
+      >
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <KeyboardHostContext value={hostId}>
           <View

@@ -1,6 +1,6 @@
 import NativeSlider from '@react-native-community/slider';
 import { type KeyboardEvent, type ReactNode, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
 
 import { clamp } from '@/services/numbers/clamp';
 import { formatNumber } from '@/services/numbers/format';
@@ -17,7 +17,6 @@ export interface SliderProps {
   min: number;
   max: number;
   step: number;
-  color?: string;
   onChange(value: number): void;
   /** Told when the thumb is taken and let go. */
   onSlidingChange?(isSliding: boolean): void;
@@ -34,8 +33,10 @@ const NOTCHES_BY_KEY: Record<string, number | undefined> = {
   End: Infinity,
 };
 
+const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
 export function Slider(props: SliderProps): ReactNode {
-  const { label, value, min, max, step, color = colors.cyan, onChange, onSlidingChange } = props;
+  const { label, value, min, max, step, onChange, onSlidingChange } = props;
   const { interaction } = useStores();
   // The native sliders work in single precision, so they are given whole notches.
   const lastNotch = Math.max(Math.round((max - min) / step), 1);
@@ -61,34 +62,50 @@ export function Slider(props: SliderProps): ReactNode {
     moveTo(notch + notches);
   }
 
+  function onAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
+    moveTo(nativeEvent.actionName === 'increment' ? notch + 1 : notch - 1);
+  }
+
+  // The wrapper is the accessibility element: the library's iOS view has no adjustable trait.
   return (
-    <NativeSlider
-      accessibilityLabel={label}
-      aria-valuemin={min}
-      aria-valuemax={max}
-      aria-valuenow={clamp(value, min, max)}
+    <View
+      accessible
+      accessibilityRole="adjustable"
+      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      onAccessibilityAction={onAccessibilityAction}
+      aria-label={label}
+      // Native accessibility ranges take integers only.
+      aria-valuemin={0}
+      aria-valuemax={lastNotch}
+      aria-valuenow={notch}
       aria-valuetext={formatNumber(value)}
-      accessibilityValue={{ text: formatNumber(value) }}
       tabIndex={0}
       {...{ onKeyDown }}
-      tapToSeek
-      minimumValue={0}
-      maximumValue={lastNotch}
-      step={1}
-      value={notchWhenTaken ?? notch}
-      onValueChange={moveTo}
-      onSlidingStart={() => setSliding(true)}
-      onSlidingComplete={() => setSliding(false)}
-      onResponderTerminate={() => setSliding(false)}
-      minimumTrackTintColor={color}
-      maximumTrackTintColor={colors.line}
-      thumbTintColor={colors.text}
-      style={styles.slider}
-    />
+      style={styles.container}
+    >
+      <View aria-hidden>
+        <NativeSlider
+          tapToSeek
+          minimumValue={0}
+          maximumValue={lastNotch}
+          step={1}
+          value={notchWhenTaken ?? notch}
+          onValueChange={moveTo}
+          onSlidingStart={() => setSliding(true)}
+          onSlidingComplete={() => setSliding(false)}
+          onResponderTerminate={() => setSliding(false)}
+          minimumTrackTintColor={colors.cyan}
+          maximumTrackTintColor={colors.line}
+          thumbTintColor={colors.text}
+          style={styles.slider}
+        />
+      </View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  container: { flex: 1 },
   // A browser would otherwise take a slanted drag for a scroll.
-  slider: { flex: 1, height: TOUCH_TARGET, touchAction: 'none' },
+  slider: { height: TOUCH_TARGET, touchAction: 'none' },
 });

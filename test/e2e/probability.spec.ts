@@ -86,7 +86,7 @@ test('sliders take keys and say their value, also one typed beyond their range',
 }) => {
   await slider(app, 'p').press('ArrowRight');
   await expect(app.id('field-p')).toHaveValue('0.41');
-  await expect(slider(app, 'p')).toHaveAttribute('aria-valuenow', '0.41');
+  await expect(slider(app, 'p')).toHaveAttribute('aria-valuetext', '0.41');
   await slider(app, 'p').press('Home');
   await expect(app.id('callout')).toHaveText('P(X = 0) = 1');
   await slider(app, 'p').press('End');
