@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 
-export const TOAST_MS = 5000;
+const TOAST_MS = 5000;
 
 export interface Toast {
   id: number;

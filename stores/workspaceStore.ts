@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 
 import {
+  COPIED_ID,
   DEFAULT_WORKSPACE,
   EDITED_ID,
   type Slot,
@@ -26,7 +27,9 @@ export function createWorkspaceStore(): StoreApi<WorkspaceStore> {
     edit(slot, edit) {
       const expression = get().data[slot];
       const params = { ...expression.params, ...edit.params };
-      get().fill({ [slot]: { ...expression, ...edit, params, id: EDITED_ID } });
+      const isCopy = expression.id === COPIED_ID && edit.source === undefined;
+      const id = isCopy ? COPIED_ID : EDITED_ID;
+      get().fill({ [slot]: { ...expression, ...edit, params, id } });
     },
     fill: (slots) => set({ data: { ...get().data, ...slots } }),
   }));

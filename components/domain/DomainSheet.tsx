@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import { readNumber } from '@/services/formula/readNumber';
+import { readNumber, requireValue } from '@/services/formula/readNumber';
 import { variable } from '@/services/formula/typeset/structures';
 import { spanError } from '@/services/geometry/limits';
 import { coordinateLabel } from '@/services/geometry/ticks';
@@ -35,14 +35,16 @@ function readAxis(axis: 'x' | 'y', bounds: Bounds, edits: Edits) {
     const name = `${axis} ${side.toLowerCase()}`;
     const edit = edits[key];
     const { value, error } =
-      edit === undefined ? { value: bounds[key], error: null } : readNumber(edit);
+      edit === undefined
+        ? { value: bounds[key], error: null }
+        : requireValue(readNumber(edit), name);
     return {
       key,
       name,
       symbol: variable(axis, side.toLowerCase()),
       text: edit ?? coordinateLabel(bounds[key], spansOf(bounds)[axis] / 1e4),
       value: value ?? NaN,
-      error: value === null ? (error ?? `Type a value for ${name}`) : null,
+      error,
     };
   });
   const ofSpan =

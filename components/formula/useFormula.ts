@@ -20,8 +20,3 @@ export function useSettled<Value>(value: Value): Value {
   const [afterPause] = useDebounce(value, TYPING_PAUSE_MS);
   return useIsTyping() ? afterPause : value;
 }
-
-/** The formula that a plot should show for a field's text. */
-export function useFormula(text: string, kind: FormulaKind): ParseResult {
-  return useParsed(useSettled(text), kind);
-}

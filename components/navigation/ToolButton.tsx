@@ -1,13 +1,12 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import type { ComparableExpression } from '@/services/expression/plots';
 import { type Tool, toolPlot } from '@/services/expression/tools';
-import { slotsOf } from '@/services/expression/workspace';
 import { useStores, useToast } from '@/stores/hooks';
 
 import { ActionButton } from '../ui/ActionBar';
 import type { IconName } from '../ui/Icon';
+import { useOpenPlot } from './useOpenPlot';
 
 interface Props {
   tool: Tool;
@@ -26,12 +25,11 @@ const FACES: Record<Tool, { label: string; icon: IconName }> = {
 export function ToolButton({ tool, expression, needs }: Props): ReactNode {
   const { workspace } = useStores();
   const toast = useToast();
+  const openPlot = useOpenPlot();
 
   function open(): void {
     if (needs) return toast({ message: needs });
-    const { data, fill } = workspace.getState();
-    fill(slotsOf(toolPlot(tool, expression, data)));
-    router.navigate(`/${tool}`);
+    openPlot(toolPlot(tool, expression, workspace.getState().data));
   }
 
   return <ActionButton {...FACES[tool]} onPress={open} />;

@@ -46,7 +46,7 @@ export function RevolveScreen(): ReactNode {
   const needs = whatIsNeeded(formula) ?? ((errors.a ?? errors.b) && 'Fix the interval first');
 
   const { revolution, solid, remnant } = useSolid(formula.compiled, axis, interval);
-  const description = `Solid made by turning ${describeExpression(settled)} about the ${axis}-axis`;
+  const description = `Solid made by turning ${describeExpression(settled)}`;
   const isEmpty = settled.source.trim() === '' && !isCramped;
 
   function typeEnds(ends: typeof typed): void {

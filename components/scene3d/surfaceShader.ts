@@ -1,4 +1,4 @@
-export const RAMP_STOPS = 6;
+const RAMP_STOPS = 6;
 
 const vertexShader = /* glsl */ `
   attribute vec3 paint;

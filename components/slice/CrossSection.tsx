@@ -1,6 +1,7 @@
 import { memo, type ReactNode, useMemo } from 'react';
 
 import type { CompiledFormula } from '@/services/formula/evaluation/compile';
+import { readNumber } from '@/services/formula/readNumber';
 import type { Tree } from '@/services/formula/tree';
 import type { Bounds } from '@/services/geometry/types';
 import { useExpression } from '@/stores/hooks';
@@ -24,7 +25,9 @@ export const TITLE = 'Cross Section';
 
 function SaveSection(): ReactNode {
   const [expression] = useExpression('slice');
-  return <SaveButton plot={{ expression, compareWith: null }} />;
+  const { plane } = expression.params;
+  const needs = readNumber(plane.typed).value === null ? 'Give c a value first' : null;
+  return <SaveButton plot={{ expression, compareWith: null }} needs={needs} />;
 }
 
 /** Builds the surface. Its parts each follow the plane, so that sliding renders nothing else. */

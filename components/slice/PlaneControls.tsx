@@ -2,7 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Plane } from '@/services/expression/plots';
-import { readNumber } from '@/services/formula/readNumber';
+import { readNumber, requireValue } from '@/services/formula/readNumber';
 import { italic } from '@/services/formula/typeset/box';
 import {
   axisAcross,
@@ -53,8 +53,7 @@ export function PlaneControls({ box }: Props): ReactNode {
   const isCramped = useIsCramped();
   const isOneRow = (isLarge || isWide) && !isCramped;
   const { min, max, step } = notchesOf(axisAcross(box, plane.type));
-  const reading = readNumber(plane.typed);
-  const error = reading.value === null ? (reading.error ?? 'Type a value for c') : null;
+  const { error } = requireValue(readNumber(plane.typed), 'c');
 
   function moveTo(typed: string): void {
     edit({ params: { plane: { ...plane, typed, c: readNumber(typed).value ?? plane.c } } });

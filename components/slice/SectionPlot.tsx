@@ -8,9 +8,9 @@ import type { Polyline, Viewport } from '@/services/geometry/types';
 
 import { Curve } from '../plot2d/Curve';
 import { Plot2D } from '../plot2d/Plot2D';
+import { ResetViewButton } from '../plot2d/ResetViewButton';
 import { usePlotView } from '../plot2d/usePlotView';
-import { IconButton } from '../ui/IconButton';
-import { colors, radius, space } from '../ui/theme';
+import { colors } from '../ui/theme';
 import { DomainOutline } from './DomainOutline';
 
 interface Props {
@@ -52,22 +52,11 @@ export const SectionPlot = memo(function SectionPlot(props: Props): ReactNode {
           <Curve testID="curve-a" polylines={polylines} frame={frame} color={colors.lime} />
         )}
       </Plot2D>
-      {moved && (
-        <View style={styles.reset}>
-          <IconButton icon="restore" label="Reset view" onPress={() => setMoved(null)} />
-        </View>
-      )}
+      {moved && <ResetViewButton onPress={() => setMoved(null)} />}
     </View>
   );
 });
 
 const styles = StyleSheet.create({
   plot: { flex: 1 },
-  reset: {
-    position: 'absolute',
-    top: space.sm,
-    right: space.sm,
-    borderRadius: radius.pill,
-    backgroundColor: colors.raised,
-  },
 });

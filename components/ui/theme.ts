@@ -21,7 +21,7 @@ export const colors = {
 /** Surface colours from lowest to highest. */
 export const heightRamp = ['#2B1C9E', '#8A2BE8', '#FF4FD8', '#8FB0FF', '#2DE2FF', '#E4FFFB'];
 
-export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 
 export const radius = { sm: 8, md: 12, lg: 16, pill: 999 } as const;
 

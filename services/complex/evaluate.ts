@@ -1,6 +1,7 @@
 import Fraction from 'fraction.js';
 
 import { angleOfCosPlusISin } from '../formula/angles';
+import { compile } from '../formula/evaluation/compile';
 import type { BinaryOperator, Tree } from '../formula/tree';
 import { add, divide, multiply, negate, power, subtract } from './arithmetic';
 import { applyFunction, cis } from './functions';
@@ -35,9 +36,11 @@ function literal(digits: string): real.Real {
   return real.mul(figures, pow(real.rational(10), real.rational(shift)));
 }
 
-function valueOf(tree: Tree): ComplexValue {
+type Evaluator = (tree: Tree) => ComplexValue;
+
+function evaluateNode(tree: Tree, evaluateChild: Evaluator): ComplexValue {
   const angle = angleOfCosPlusISin(tree);
-  if (angle) return cis(valueOf(angle));
+  if (angle) return cis(evaluateChild(angle));
   switch (tree.type) {
     case 'number':
       return fromParts(literal(tree.digits));
@@ -45,14 +48,28 @@ function valueOf(tree: Tree): ComplexValue {
       if (tree.name === 'i') return fromParts(real.ZERO, real.ONE);
       return fromParts(tree.name === 'pi' ? real.PI : real.E);
     case 'negate':
-      return negate(valueOf(tree.operand));
+      return negate(evaluateChild(tree.operand));
     case 'degrees':
-      return multiply(valueOf(tree.operand), fromParts(real.DEGREE));
+      return multiply(evaluateChild(tree.operand), fromParts(real.DEGREE));
     case 'call':
-      return applyFunction(tree.name, tree.args.map(valueOf));
+      return applyFunction(tree.name, tree.args.map(evaluateChild));
     case 'binary':
-      return OPERATIONS[tree.operator](valueOf(tree.left), valueOf(tree.right));
+      return OPERATIONS[tree.operator](evaluateChild(tree.left), evaluateChild(tree.right));
   }
+}
+
+function computePrincipalValue(tree: Tree): ComplexValue {
+  return evaluateNode(tree, computePrincipalValue);
+}
+
+function computeRealValue(tree: Tree): ComplexValue {
+  const principalValue = evaluateNode(tree, computeRealValue);
+  if (principalValue.im.value === 0) return principalValue;
+  // An odd root of a negative has a real value, with the same modulus as its principal value.
+  const float = compile(tree)(0);
+  if (Number.isNaN(float)) throw new NoValue('Undefined');
+  const { modulus } = principalValue;
+  return fromParts(float < 0 ? real.neg(modulus) : modulus);
 }
 
 export function attempt(calculate: () => ComplexValue): Outcome {
@@ -66,5 +83,11 @@ export function attempt(calculate: () => ComplexValue): Outcome {
 
 /** The value of a constant formula. */
 export function evaluateComplex(tree: Tree | null): Outcome {
-  return tree ? attempt(() => valueOf(tree)) : NO_OUTCOME;
+  return tree ? attempt(() => computePrincipalValue(tree)) : NO_OUTCOME;
+}
+
+/** The value of a constant formula over the reals. Any non-real step makes it 'Undefined'. */
+export function evaluateReal(tree: Tree): { value: real.Real | null; fault: Fault | null } {
+  const { value, fault } = attempt(() => computeRealValue(tree));
+  return { value: value && value.re, fault };
 }

@@ -98,16 +98,17 @@ const RULES: Partial<Record<FunctionName, Rule>> = {
 function roundedValue(name: FunctionName, { re, im }: ComplexValue): ComplexValue {
   const { complex, real: onRealAxis } = FUNCTIONS[name];
   if (!complex) throw new NoValue('Undefined');
-  const valueAt = (x: number): Complex => {
+  const evaluateAt = (x: number, y: number): Complex => {
     const realValue = im.value === 0 ? onRealAxis?.value(x, x) : undefined;
     return realValue === undefined || Number.isNaN(realValue)
-      ? complex(new Complex(x, im.value))
+      ? complex(new Complex(x, y))
       : new Complex(realValue, 0);
   };
-  const value = valueAt(re.value);
+  const value = evaluateAt(re.value, im.value);
   if (!value.isFinite())
     throw new NoValue(Math.hypot(re.value, im.value) > 1 ? 'Too large' : 'Undefined');
-  const error = valueAt(re.value + re.error + im.error)
+  // Each part moves by its own error, so that a point exactly on a branch cut stays on it.
+  const error = evaluateAt(re.value + re.error, im.value + im.error)
     .sub(value)
     .abs();
   const staysReal = real.isExactZero(im) && value.im === 0;

@@ -28,6 +28,10 @@ export function isZero({ modulus }: ComplexValue): boolean {
   return modulus.value === 0;
 }
 
+export function areEqual(z: ComplexValue, w: ComplexValue): boolean {
+  return real.sub(z.re, w.re).value === 0 && real.sub(z.im, w.im).value === 0;
+}
+
 export function pointOf({ re, im }: ComplexValue): { x: number; y: number } {
   return { x: re.value, y: im.value };
 }

@@ -1,13 +1,14 @@
 import { isSameExpression } from './equality';
 import type { Expression } from './expression';
-import { EDITED_ID, type Slot, type Workspace } from './workspace';
+import { COPIED_ID, EDITED_ID, type Slot, type Workspace } from './workspace';
 
 function isOwnWork({ id, kind, source }: Expression): boolean {
   const hasContent = source.trim() !== '' || kind === 'complex' || kind === 'distribution';
-  return id === EDITED_ID && hasContent;
+  return (id === EDITED_ID || id === COPIED_ID) && hasContent;
 }
 
 function isKeptBy(old: Expression, next: Expression): boolean {
+  if (old.id === COPIED_ID && next.id === COPIED_ID) return true;
   // A curve's window follows the view, so only its formula was typed.
   const isCurve = old.kind === 'explicit2d' || old.kind === 'implicit2d';
   return isCurve

@@ -32,6 +32,8 @@ export type HomeSlot = Exclude<Slot, 'compareA' | 'compareB'>;
 
 /** The id of an expression that the user has changed, which may exist nowhere else. */
 export const EDITED_ID = 'edited';
+/** The id of a tool's expression for as long as its source is the copy taken from a tab. */
+export const COPIED_ID = 'copied';
 
 const blank = { id: 'default', source: '' };
 const surfaceParams = { domain: DEFAULT_DOMAIN, resolution: DEFAULT_RESOLUTION };

@@ -1,5 +1,13 @@
-import type { Complex } from 'complex.js';
+import { Complex } from 'complex.js';
 
+import {
+  computeAcos,
+  computeAsin,
+  computeAtan,
+  computeCot,
+  computeTan,
+  computeTanh,
+} from './evaluation/complexTrig';
 import {
   betweenPoles,
   monotonic,
@@ -55,23 +63,27 @@ const definitions = {
     aliases: ['tg'],
     inverse: 'atan',
     real: real(Math.tan, betweenPoles, HALF_PI),
-    complex: (z) => z.tan(),
+    complex: computeTan,
   },
-  sec: { real: real(secant, betweenPoles, HALF_PI), complex: (z) => z.sec() },
-  csc: { aliases: ['cosec'], real: real(cosecant, betweenPoles, 0), complex: (z) => z.csc() },
-  cot: { aliases: ['ctg'], real: real(cotangent, betweenPoles, 0), complex: (z) => z.cot() },
-  asin: { aliases: ['arcsin'], real: real(Math.asin, monotonic, -1, 1), complex: (z) => z.asin() },
-  acos: { aliases: ['arccos'], real: real(Math.acos, monotonic, -1, 1), complex: (z) => z.acos() },
+  sec: { real: real(secant, betweenPoles, HALF_PI), complex: (z) => Complex.ONE.div(z.cos()) },
+  csc: {
+    aliases: ['cosec'],
+    real: real(cosecant, betweenPoles, 0),
+    complex: (z) => Complex.ONE.div(z.sin()),
+  },
+  cot: { aliases: ['ctg'], real: real(cotangent, betweenPoles, 0), complex: computeCot },
+  asin: { aliases: ['arcsin'], real: real(Math.asin, monotonic, -1, 1), complex: computeAsin },
+  acos: { aliases: ['arccos'], real: real(Math.acos, monotonic, -1, 1), complex: computeAcos },
   atan: {
     aliases: ['arctan', 'arctg'],
     real: real(Math.atan, monotonic),
-    complex: (z) => z.atan(),
+    complex: computeAtan,
   },
   sinh: { real: real(Math.sinh, monotonic), complex: (z) => z.sinh() },
   cosh: { real: real(Math.cosh, turningAtZero), complex: (z) => z.cosh() },
   tanh: {
     real: { ...real(Math.tanh, monotonic), saturates: (result) => Math.abs(result) === 1 },
-    complex: (z) => z.tanh(),
+    complex: computeTanh,
   },
   exp: {
     real: { ...real(Math.exp, monotonic), saturates: (result) => result === 0 },

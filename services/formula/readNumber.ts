@@ -1,10 +1,30 @@
+import { evaluateReal } from '../complex/evaluate';
+import type { Real } from '../complex/real';
 import { formatNumber } from '../numbers/format';
-import { MAX_FORMULA_LENGTH, parseFormula } from './parse';
+import { MAX_FORMULA_LENGTH, parseFormula, type ParseResult } from './parse';
 
 /** Both are null for an empty field. */
-export interface NumberReading {
-  value: number | null;
+export interface NumberReading<Value = number> {
+  value: Value | null;
   error: string | null;
+}
+
+/** The value of a parsed number field, computed exactly where possible. */
+export function readExactValue({ tree, error }: ParseResult): NumberReading<Real> {
+  if (!tree) return { value: null, error: error?.message ?? null };
+  const { value, fault } = evaluateReal(tree);
+  if (value) return { value, error: null };
+  if (fault === 'Too small') return { value: null, error: 'Numbers below 10⁻³⁰⁷ are too small' };
+  return { value: null, error: 'This has no finite real value' };
+}
+
+/** Turns the reading of an empty field into an error that names `fieldName`. */
+export function requireValue<Value>(
+  reading: NumberReading<Value>,
+  fieldName: string,
+): NumberReading<Value> {
+  const isEmpty = reading.value === null && reading.error === null;
+  return isEmpty ? { value: null, error: `Type a value for ${fieldName}` } : reading;
 }
 
 /** The real value of a constant expression such as `-π/4`, as every number field takes. */
@@ -13,11 +33,8 @@ export function readNumber(typed: string): NumberReading {
   if (typed.length <= MAX_FORMULA_LENGTH && /^[-−]?\d+(\.\d+)?$/.test(typed)) {
     return { value: Number(typed.replace('−', '-')) + 0, error: null };
   }
-  const { compiled, error } = parseFormula(typed, 'constant');
-  if (!compiled) return { value: null, error: error?.message ?? null };
-  const value = compiled(0);
-  if (!Number.isFinite(value)) return { value: null, error: 'This has no finite real value' };
-  return { value: value + 0, error: null };
+  const { value, error } = readExactValue(parseFormula(typed, 'constant'));
+  return { value: value && value.value, error };
 }
 
 /** The same for a field that must hold a whole number from `min` to `max`. */

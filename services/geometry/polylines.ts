@@ -91,7 +91,7 @@ export function midpointOf(a: Point, b: Point): Point {
   return { x: (a.x + b.x) / 2, y: (a.y + b.y) / 2 };
 }
 
-export function nearestOnSegment(from: Point, to: Point, target: Point): Point {
+function nearestOnSegment(from: Point, to: Point, target: Point): Point {
   const dx = to.x - from.x;
   const dy = to.y - from.y;
   const along = ((target.x - from.x) * dx + (target.y - from.y) * dy) / (dx * dx + dy * dy || 1);

@@ -10,7 +10,7 @@ export interface ViewLimits {
   reach: number;
 }
 
-export const GRAPH_LIMITS: ViewLimits = {
+const GRAPH_LIMITS: ViewLimits = {
   minSpan: MIN_SPAN,
   maxSpan: MAX_SPAN,
   reach: MAX_PLOTTED_VALUE,
@@ -55,11 +55,11 @@ export function contains({ xMin, xMax, yMin, yMax }: Bounds, { x, y }: Point): b
 export function withinLimits(bounds: Bounds, { minSpan, maxSpan, reach } = GRAPH_LIMITS): Bounds {
   const centre = centreOf(bounds);
   const spans = spansOf(bounds);
-  const farthest = reach - maxSpan / 2;
-  return boundsAbout(
-    { x: clamp(centre.x, -farthest, farthest), y: clamp(centre.y, -farthest, farthest) },
-    { x: clamp(spans.x, minSpan, maxSpan), y: clamp(spans.y, minSpan, maxSpan) },
-  );
+  const width = clamp(spans.x, minSpan, maxSpan);
+  const height = clamp(spans.y, minSpan, maxSpan);
+  const x = clamp(centre.x, width / 2 - reach, reach - width / 2);
+  const y = clamp(centre.y, height / 2 - reach, reach - height / 2);
+  return boundsAbout({ x, y }, { x: width, y: height });
 }
 
 /** The length of one pixel along each axis. */

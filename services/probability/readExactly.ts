@@ -1,4 +1,4 @@
-import { evaluateComplex } from '../complex/evaluate';
+import { evaluateReal } from '../complex/evaluate';
 import { minus, numeral } from '../formula/build';
 import { parseFormula } from '../formula/parse';
 import { type NumberReading, readNumber } from '../formula/readNumber';
@@ -9,7 +9,7 @@ const FLOAT_FIGURES = 15;
 const ROUND_NUMBER_FIGURES = 8;
 
 function equals(tree: Tree, value: number): boolean {
-  return evaluateComplex(minus(tree, numeral(value))).value?.modulus.value === 0;
+  return evaluateReal(minus(tree, numeral(value))).value?.value === 0;
 }
 
 /**
@@ -20,15 +20,14 @@ export function readExactly(typed: string): NumberReading {
   const reading = readNumber(typed);
   const isShortDecimal = typed.length <= FLOAT_FIGURES && /^[-−]?[\d.]+$/.test(typed);
   if (reading.value === null || isShortDecimal) return reading;
-  const { tree } = parseFormula(typed, 'constant');
-  if (!tree) return reading;
+  const { tree, compiled } = parseFormula(typed, 'constant');
+  if (!tree || !compiled) return reading;
 
-  const { value, fault } = evaluateComplex(tree);
-  if (fault === 'Too small') return { value: null, error: 'Numbers below 10⁻³⁰⁷ are too small' };
-  if (value?.im.value !== 0) return reading;
-  const nearest = value.re.value;
+  const nearest = reading.value;
   const rounded = (figures: number): number => Number(nearest.toPrecision(figures));
-  const exact = [rounded(FLOAT_FIGURES), reading.value].find((float) => equals(tree, float));
+  const exact = [rounded(FLOAT_FIGURES), compiled(0)].find(
+    (float) => Number.isFinite(float) && equals(tree, float),
+  );
   if (exact === undefined && rounded(ROUND_NUMBER_FIGURES) === rounded(FLOAT_FIGURES)) {
     return { value: null, error: `This needs more than ${FLOAT_FIGURES} significant figures` };
   }

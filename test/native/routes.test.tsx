@@ -39,6 +39,16 @@ test('every complex mode renders', async () => {
   expect(screen.getByLabelText('|z − (1 + i)| = 2')).toBeOnTheScreen();
 });
 
+test('Use as z₁ keeps the value of an operand with an unclosed bracket', async () => {
+  await launch();
+  await tap('Complex');
+  fireEvent.changeText(screen.getByTestId('field-z1'), '2∠(40°');
+  fireEvent.changeText(screen.getByTestId('field-z2'), '3+4i');
+  await tap('Use as z₁');
+  // |2∠40°| × |3 + 4i|² = 50, and 40° + 2 atan(4/3) = 2.5527 rad.
+  expect(screen.getByTestId('result-polar')).toHaveAccessibleName(/50 ∠ ≈?2\.553/);
+});
+
 test('the pushed screens render, and Back returns to the tab', async () => {
   await launch();
   await type('x', 'y', 'Done');

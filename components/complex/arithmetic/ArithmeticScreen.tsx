@@ -4,7 +4,8 @@ import { attempt, NO_OUTCOME } from '@/services/complex/evaluate';
 import { OPERATORS, workingOf } from '@/services/complex/modes/operators';
 import { polarSpellingOf, textToReuse } from '@/services/complex/writing/typedForms';
 import { COMPLEX_OPERATORS } from '@/services/expression/complex';
-import { describeExpression, OPERATOR_SIGNS } from '@/services/expression/describe';
+import { OPERATOR_SIGNS } from '@/services/expression/describe';
+import { toText } from '@/services/formula/toText';
 import { useExpression } from '@/stores/hooks';
 
 import { Button } from '../../ui/Button';
@@ -54,10 +55,12 @@ export function ArithmeticScreen(): ReactNode {
   const result = outcome.value;
   const calculation = z1 && z2 && result && { operator, z1, z2, result };
 
-  function carryOn(): void {
-    if (!result) return;
+  function reuseResult(): void {
+    if (!result || !first.tree || !second.tree) return;
+    // Built from the trees, because the typed text may have unclosed brackets or a "z =" prefix.
+    const source = `(${toText(first.tree)}) ${OPERATOR_SIGNS[operator]} (${toText(second.tree)})`;
     const prefersPolar = operands.every(({ tree }) => polarSpellingOf(tree));
-    type({ z1: textToReuse(result, describeExpression(expression), prefersPolar, style) });
+    type({ z1: textToReuse(result, source, prefersPolar, style) });
   }
 
   return (
@@ -86,7 +89,7 @@ export function ArithmeticScreen(): ReactNode {
           )}
           <ValuesCard operands={operands} resultName={resultName} outcome={outcome} style={style} />
           <ResultActions working={calculation && (() => workingOf(calculation, style))}>
-            <Button label="Use as z₁" isSnug disabled={!result} onPress={carryOn} />
+            <Button label="Use as z₁" isSnug disabled={!result} onPress={reuseResult} />
             <Button label="Swap" isSnug onPress={() => type({ z1: typed.z2, z2: typed.z1 })} />
           </ResultActions>
         </>

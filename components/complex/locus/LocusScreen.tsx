@@ -1,12 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  cartesianEquation,
-  complexEquation,
-  readRadius,
-  readReal,
-} from '@/services/complex/modes/locus';
+import { cartesianEquation, complexEquation } from '@/services/complex/modes/locus';
+import { readLocusField, readRadius } from '@/services/complex/modes/locusFields';
 import { fromParts } from '@/services/complex/value';
 import { italic, row } from '@/services/formula/typeset/box';
 import { phraseText } from '@/services/formula/typeset/phrase';
@@ -45,7 +41,11 @@ export function LocusScreen(): ReactNode {
   const im = useParsed(typed.im, 'constant');
   const r = useParsed(typed.r, 'constant');
   const style = useStyle(re.tree, im.tree, r.tree);
-  const readings = { re: readReal(re, 'Re α'), im: readReal(im, 'Im α'), r: readRadius(r) };
+  const readings = {
+    re: readLocusField(re, 'Re α'),
+    im: readLocusField(im, 'Im α'),
+    r: readRadius(r),
+  };
   const centre =
     readings.re.value && readings.im.value && fromParts(readings.re.value, readings.im.value);
   const radius = readings.r.value;

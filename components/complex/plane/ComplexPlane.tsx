@@ -1,6 +1,5 @@
 import { least } from 'd3-array';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Circle } from 'react-native-svg';
 
 import { distanceBetween, polylineOf } from '@/services/geometry/polylines';
@@ -10,8 +9,7 @@ import { contains, pixelOf, toPixels } from '@/services/geometry/viewport';
 
 import type { Axes } from '../../plot2d/axes';
 import { type Grab, Plot2D } from '../../plot2d/Plot2D';
-import { IconButton } from '../../ui/IconButton';
-import { colors, radius, space, withOpacity } from '../../ui/theme';
+import { ResetViewButton } from '../../plot2d/ResetViewButton';
 import { useLayout } from '../../ui/useLayout';
 import type { PlaneView } from './usePlaneView';
 
@@ -109,25 +107,7 @@ export function ComplexPlane({
         {handles.map(drawHandle)}
         {frame && marks(frame)}
       </Plot2D>
-      <View style={styles.reset}>
-        <IconButton
-          icon="restore"
-          label="Reset view"
-          size={20}
-          color={view.isFitted ? colors.muted : colors.text}
-          onPress={view.reset}
-        />
-      </View>
+      <ResetViewButton isDimmed={view.isFitted} onPress={view.reset} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  reset: {
-    position: 'absolute',
-    top: space.xs,
-    right: space.sm,
-    borderRadius: radius.pill,
-    backgroundColor: withOpacity(colors.panel, 0.8),
-  },
-});

@@ -1,7 +1,7 @@
 import { groups, range } from 'd3-array';
 import type { ReactNode } from 'react';
 
-import { type ComplexValue, pointOf } from '@/services/complex/value';
+import { areEqual, type ComplexValue, pointOf } from '@/services/complex/value';
 import { relationOf, type Style, writeBrief } from '@/services/complex/writing/writeValue';
 import type { MathBox } from '@/services/formula/typeset/box';
 import { layoutPhrase } from '@/services/formula/typeset/phrase';
@@ -75,12 +75,10 @@ export function PointLabels({ frame, numbers, style, lines }: Props): ReactNode 
   const fontSize = FONT_SIZE * inkScale;
   const gap = (HANDLE_RADIUS + 3) * inkScale;
   const placeOf = ({ at, value }: Named): Point => at ?? pointOf(value);
-  const placeKey = (named: Named): string =>
-    Object.values(placeOf(named))
-      .map((part) => part.toPrecision(14))
-      .join();
+  const findFirstEqual = (named: Named): Named | undefined =>
+    numbers.find((other) => !other.at && areEqual(other.value, named.value));
 
-  const labels = groups(numbers, (named) => (named.at ? named.name : placeKey(named))).map(
+  const labels = groups(numbers, (named) => (named.at ? named : findFirstEqual(named))).map(
     ([, equals]) => {
       const [first] = equals;
       const name = equals.map((each) => each.name).join(' = ');

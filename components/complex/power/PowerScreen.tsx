@@ -6,6 +6,7 @@ import { deMoivre, powerName, wholePower } from '@/services/complex/modes/power'
 import { isZero } from '@/services/complex/value';
 import { MAX_POWER } from '@/services/expression/complex';
 import type { FormulaKind } from '@/services/formula/kinds';
+import { readWholeNumber } from '@/services/formula/readNumber';
 import { useExpression, useStores } from '@/stores/hooks';
 
 import { Screen } from '../../ui/Screen';
@@ -33,6 +34,7 @@ export function PowerScreen(): ReactNode {
   const z = base.value;
   const outcome = useMemo(() => (z ? wholePower(z, k) : NO_OUTCOME), [z, k]);
   const result = outcome.value;
+  const isExponentValid = readWholeNumber(typed.k, 'k', -MAX_POWER, MAX_POWER).error === null;
   // A short screen has room for one field and the result above the keyboard.
   const { isShort } = useLayout();
   const editedKind = useStore(useStores().keyboard, ({ editor }) => editor?.kind);
@@ -40,7 +42,9 @@ export function PowerScreen(): ReactNode {
 
   return (
     <Screen
-      header={<ModeHeader expression={expression} isComplete={base.tree !== null} />}
+      header={
+        <ModeHeader expression={expression} isComplete={base.tree !== null && isExponentValid} />
+      }
       plot={
         <PowerPlot
           z={result && z}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { rootName, rootsOfUnity } from '@/services/complex/modes/rootsOfUnity';
 import { MAX_ROOTS } from '@/services/expression/complex';
+import { readWholeNumber } from '@/services/formula/readNumber';
 import { useExpression } from '@/stores/hooks';
 
 import { Row } from '../../ui/Row';
@@ -27,10 +28,11 @@ export function RootsScreen(): ReactNode {
   const listed = useDeferredValue(beforeSliding ?? roots);
   const [tapped, setTapped] = useState(0);
   const chosen = tapped < n ? tapped : 0;
+  const isCountValid = readWholeNumber(typed.n, 'n', 1, MAX_ROOTS).error === null;
 
   return (
     <Screen
-      header={<ModeHeader expression={expression} isComplete />}
+      header={<ModeHeader expression={expression} isComplete={isCountValid} />}
       plot={<RootsPlot roots={roots} chosen={chosen} style={style} onChoose={setTapped} />}
       below={
         <>

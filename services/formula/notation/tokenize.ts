@@ -38,6 +38,7 @@ class Tokenizer {
   }
 
   run(): Token[] {
+    this.rejectFractionAfterDecimal();
     this.readHeading();
     if (this.kind === 'complex') this.refuseOrderedPair();
     while (this.rest) {
@@ -84,6 +85,11 @@ class Tokenizer {
     if (functionOfX && this.kind === 'implicit2d') {
       this.emit({ type: 'symbol', name: 'y' }, functionOfX.length);
     }
+  }
+
+  private rejectFractionAfterDecimal(): void {
+    const match = /\d*\.\d*[¼-¾⅐-⅞]/.exec(this.plain.typed);
+    if (match) throw new NotationError(`'${match[0]}' is not a number`, match.index);
   }
 
   private refuseOrderedPair(): void {

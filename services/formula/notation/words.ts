@@ -8,7 +8,6 @@ export type Meaning =
 /** One name within a run of letters. A letter that belongs to no name has no meaning. */
 export interface WordPart {
   spelling: string;
-  offset: number;
   meaning: Meaning | null;
 }
 
@@ -38,13 +37,13 @@ export function splitWord(word: string, kind: FormulaKind): WordPart[] {
   const unknownFrom = new Array<number>(word.length + 1).fill(0);
   const partAt: WordPart[] = [];
   for (let offset = word.length - 1; offset >= 0; offset--) {
-    partAt[offset] = { spelling: word[offset], offset, meaning: null };
+    partAt[offset] = { spelling: word[offset], meaning: null };
     unknownFrom[offset] = unknownFrom[offset + 1] + 1;
     for (let end = offset + 1; end <= Math.min(word.length, offset + LONGEST_NAME); end++) {
       const spelling = word.slice(offset, end);
       const meaning = vocabulary.get(spelling);
       if (meaning && unknownFrom[end] <= unknownFrom[offset]) {
-        partAt[offset] = { spelling, offset, meaning };
+        partAt[offset] = { spelling, meaning };
         unknownFrom[offset] = unknownFrom[end];
       }
     }

@@ -20,7 +20,7 @@ export interface Reading {
 const MOST_SLIP = 12;
 
 /** Both coordinates, to a hundredth of a pixel. Only a true zero reads 0. */
-export function readingAt(point: Point, frame: Frame): Reading {
+function readingAt(point: Point, frame: Frame): Reading {
   const pixel = pixelOf(frame);
   const [x, y] = (['x', 'y'] as const).map((axis) =>
     Math.abs(point[axis]) < pixel[axis]

@@ -48,11 +48,18 @@ function coincide(walks: Walk[]): boolean {
   );
 }
 
+function isIdentity(formula: CompiledFormula, frame: Frame): boolean {
+  return traceContour(formula, frame).isEverywhere;
+}
+
 /** Where the curves a = 0 and b = 0 meet in view. */
 export function implicitContact(a: CompiledFormula, b: CompiledFormula, frame: Frame): Contact {
   const pixel = pixelOf(frame);
   const cost = a.cost + b.cost;
   const walks = walksOf(a, b, frame);
+  if (walks.length === 0 && isIdentity(a, frame) && isIdentity(b, frame)) {
+    return { points: [], overlap: 'identical', isPartial: false };
+  }
   const walked = thinnedTo((walks.length * WORK_BUDGET) / (cost * vertexCountOf(walks)), walks);
   const sightings = walked.map(sightingsOf);
 

@@ -6,7 +6,7 @@ import type { Point } from '../types';
 import type { Outline } from './outlines';
 import type { Revolution } from './revolution';
 
-export const TURN_STEPS = 64;
+const TURN_STEPS = 64;
 
 const STEPS_PER_MESH_LINE = 4;
 const MESH_LINES_PER_UNIT = 5;

@@ -1,4 +1,4 @@
-import { readNumber } from '../../formula/readNumber';
+import { readNumber, requireValue } from '../../formula/readNumber';
 import { spanError } from '../limits';
 
 export type Ends<Value> = Record<'a' | 'b', Value>;
@@ -10,10 +10,8 @@ export interface IntervalReading {
 }
 
 export function readInterval(typed: Ends<string>): IntervalReading {
-  const [a, b] = (['a', 'b'] as const).map((end) => {
-    const { value, error } = readNumber(typed[end]);
-    return { value, error: value === null ? (error ?? `Type a value for ${end}`) : null };
-  });
+  const a = requireValue(readNumber(typed.a), 'a');
+  const b = requireValue(readNumber(typed.b), 'b');
   if (a.value === null || b.value === null) {
     return { interval: null, errors: { a: a.error, b: b.error } };
   }

@@ -18,6 +18,8 @@ export interface HeightRange extends Range {
 const SIDES: Side[] = ['min', 'max'];
 const NO_HEIGHTS: HeightRange = { min: -5, max: 5, clipped: [] };
 const FLAT_SHARE = 1e-9;
+/** The tick step of a smaller span underflows. */
+const MIN_HEIGHT_SPAN = 1e-290;
 const POLE_TAIL_SHARE = 0.04;
 /** Growth is clipped once it would flatten the rest of the surface this many times over. */
 const RUNAWAY_RATIO = 10;
@@ -146,6 +148,6 @@ export function heightRangeOf(surfaces: SurfaceSamples[]): HeightRange {
   const min = Math.min(...ranges.map((range) => range.min));
   const max = Math.max(...ranges.map((range) => range.max));
   const clipped = SIDES.filter((side) => ranges.some((range) => range.clipped.includes(side)));
-  const isFlat = max - min <= FLAT_SHARE * Math.abs(max);
+  const isFlat = max - min <= Math.max(FLAT_SHARE * Math.abs(max), MIN_HEIGHT_SPAN);
   return isFlat ? { min: max - 1, max: max + 1, clipped } : { ...reachingTicks(min, max), clipped };
 }

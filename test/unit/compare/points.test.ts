@@ -228,3 +228,7 @@ describe('landmarks', () => {
     }
   });
 });
+
+test('two identities are reported as identical', () => {
+  expect(meet('implicit2d', 'x=x', 'y=y').summary).toBe('The curves are identical');
+});

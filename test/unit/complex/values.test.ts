@@ -1,6 +1,7 @@
-import { cartesianEquation, complexEquation, readReal } from '@/services/complex/modes/locus';
+import { cartesianEquation, complexEquation } from '@/services/complex/modes/locus';
 import { wholePower } from '@/services/complex/modes/power';
 import { rootsOfUnity } from '@/services/complex/modes/rootsOfUnity';
+import { areEqual } from '@/services/complex/value';
 import { dragText } from '@/services/complex/writing/dragText';
 import { degreesSuggestion, polarSpellingOf } from '@/services/complex/writing/typedForms';
 import { hasDecimals, styleFor } from '@/services/complex/writing/writeValue';
@@ -150,10 +151,17 @@ test('the cube roots of unity', () => {
 });
 
 test('the equations of a locus', () => {
-  const radius = readReal(parseFormula('√5', 'constant'), 'r').value!;
+  const radius = valueOf('√5').re;
   const equations = [complexEquation, cartesianEquation].map((write) =>
     phraseText(write(valueOf('-1+2i'), radius, RADIANS)),
   );
   expect(equations).toEqual(['|z − (−1 + 2i)| = √5', '(x + 1)^2 + (y − 2)^2 = 5']);
-  expect(readReal(parseFormula('cbrt(-8)', 'constant'), 'r').value?.value).toBe(-2);
+});
+
+test.each([
+  ['2∠60°', '1+√3i', true],
+  ['sin(1)^2+cos(1)^2', '1', true],
+  ['10^15', '10^15+1', false],
+])('areEqual(%s, %s) is %s', (first, second, expected) => {
+  expect(areEqual(valueOf(first), valueOf(second))).toBe(expected);
 });

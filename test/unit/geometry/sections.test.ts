@@ -131,3 +131,9 @@ test('putting a value in never changes what a formula gives', () => {
   });
   fc.assert(property, { seed: 5, numRuns: 400 });
 });
+
+test('a surface with subnormal heights gets the z-range of a flat one', () => {
+  const { compiled } = parseFormula('e^(-x^2-y^2)', 'surface3d');
+  const domain = { xMin: 19, xMax: 25, yMin: 19, yMax: 25 };
+  expect(heightRangeOf([sampleSurface(compiled!, domain, 60)])).toMatchObject({ min: -1, max: 1 });
+});

@@ -2,7 +2,14 @@ import { CURVE_GEOMETRY } from '@/services/geometry/curve/kinds';
 import { nextDetail } from '@/services/geometry/detail';
 import { boundsError, DEFAULT_VIEWPORT } from '@/services/geometry/limits';
 import { tickLabel, ticksBetween } from '@/services/geometry/ticks';
-import { contains, spansOf, toPlane, windowOf, zoomed } from '@/services/geometry/viewport';
+import {
+  contains,
+  spansOf,
+  toPlane,
+  windowOf,
+  withinLimits,
+  zoomed,
+} from '@/services/geometry/viewport';
 
 import { compiled } from '../../support/formulas';
 import { frameAbout } from '../../support/ink';
@@ -112,4 +119,9 @@ test('detail drops after a render over 50 ms, only while interacting', () => {
   expect(nextDetail(1, 64, true)).toBe(0.5);
   expect(nextDetail(0.5, 10, true)).toBe(0.5);
   expect(nextDetail(0.5, 200, false)).toBe(1);
+});
+
+test('a narrow window just below the largest plotted value is not moved', () => {
+  const bounds = { xMin: -5, xMax: 5, yMin: 999_900, yMax: 999_950 };
+  expect(withinLimits(bounds)).toEqual(bounds);
 });
