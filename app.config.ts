@@ -39,6 +39,7 @@ const config: ExpoConfig = {
       (name) => !neededPermissions.includes(name),
     ).map((name) => `android.permission.${name}`),
   },
+  experiments: { reactCompiler: true },
   web: { output: 'single', themeColor: BACKGROUND },
   plugins: [
     ['expo-router', { sitemap: false }],

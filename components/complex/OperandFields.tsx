@@ -9,17 +9,23 @@ import { FormulaInput } from '../formula/FormulaInput';
 import { Row } from '../ui/Row';
 import type { Operand } from './useOperand';
 
-function offersFor({ text, onChange }: Operand): { label: string; run(): void }[] {
+interface Props {
+  operands: Operand[];
+  textById: Record<string, string>;
+}
+
+function getOffers({ onChange }: Operand, text: string): { label: string; run(): void }[] {
   const suggestion = degreesSuggestion(text);
   return suggestion ? [{ label: suggestion.label, run: () => onChange(suggestion.text) }] : [];
 }
 
-export function OperandFields({ operands }: { operands: Operand[] }): ReactNode {
+export function OperandFields({ operands, textById }: Props): ReactNode {
   const faulty = operands.find(({ error }) => error);
+  const offers = operands.flatMap((operand) => getOffers(operand, textById[operand.id]));
   return (
     <View>
       <Row>
-        {operands.map(({ id, name, color, text, error, fault, onChange }) => (
+        {operands.map(({ id, name, color, error, fault, onChange }) => (
           <FormulaInput
             key={id}
             testID={`field-${id}`}
@@ -28,7 +34,7 @@ export function OperandFields({ operands }: { operands: Operand[] }): ReactNode 
             prefix={layoutPhrase([name])}
             color={color}
             placeholder="a + bi"
-            value={text}
+            value={textById[id]}
             hasError={error !== null || fault !== null}
             onChange={onChange}
           />
@@ -37,8 +43,8 @@ export function OperandFields({ operands }: { operands: Operand[] }): ReactNode 
       <FieldMessage
         isCompact
         error={faulty?.error ?? null}
-        typed={faulty?.text}
-        offer={faulty ? null : operands.flatMap(offersFor)[0]}
+        typed={faulty && textById[faulty.id]}
+        offer={faulty ? null : offers[0]}
       />
     </View>
   );

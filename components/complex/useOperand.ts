@@ -16,9 +16,8 @@ interface Identity {
   color: string;
 }
 
-/** A complex number that the user types or drags. */
+/** A typed or dragged complex number. It omits the text, so a keystroke does not redraw the plot. */
 export interface Operand extends Identity, Outcome, Pick<ParseResult, 'tree' | 'error'> {
-  text: string;
   /** None while it has no value. */
   handles: Handle[];
   onChange(text: string): void;
@@ -42,5 +41,5 @@ export function useOperand(
     onChange(next);
   };
   const handles = value ? [{ ...identity, point: pointOf(value), onMove }] : [];
-  return { ...identity, text, tree, error, value, fault, handles, onChange };
+  return { ...identity, tree, error, value, fault, handles, onChange };
 }

@@ -1,5 +1,5 @@
-import { memo, type ReactNode, useMemo } from 'react';
-import { G, Path, Text } from 'react-native-svg';
+import { type ReactNode, useMemo } from 'react';
+import { G, Path } from 'react-native-svg';
 
 import type { Frame, Polyline } from '@/services/geometry/types';
 import { toPixels } from '@/services/geometry/viewport';
@@ -7,6 +7,7 @@ import { toPixels } from '@/services/geometry/viewport';
 import { colors, fonts, TICK_FONT_SIZE } from '../ui/theme';
 import { useLayout } from '../ui/useLayout';
 import type { Axes } from './axes';
+import { AxisLabelText } from './AxisLabelText';
 import { type AxisNumber, type Label, placeAxisText } from './axisText';
 import { Grid } from './Grid';
 
@@ -19,14 +20,6 @@ interface Props {
 
 /** In pixels. Drawing is done in single precision. */
 const LONGEST_SHIFT = 10_000;
-
-const CentredText = memo(function CentredText({ text, x, y }: Label): ReactNode {
-  return (
-    <Text x={x} y={y}>
-      {text}
-    </Text>
-  );
-});
 
 function backingOf(numbers: AxisNumber[]): string {
   return numbers
@@ -51,7 +44,7 @@ export function NumberedAxes({ frame, axes, ink, children }: Props): ReactNode {
   const shift = { x: origin.x % LONGEST_SHIFT, y: origin.y % LONGEST_SHIFT };
   const textsOf = (labels: Label[]): ReactNode =>
     labels.map(({ text, x, y }, index) => (
-      <CentredText
+      <AxisLabelText
         key={index}
         text={text}
         x={Math.round(x - shift.x)}

@@ -1,12 +1,13 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { G, Svg, Text } from 'react-native-svg';
+import { G, Svg } from 'react-native-svg';
 
 import { axisLabels } from '@/services/geometry/space/axisLabels';
 import type { Lens } from '@/services/geometry/space/camera';
 import type { Box } from '@/services/geometry/space/types';
 import type { Size } from '@/services/geometry/types';
 
+import { AxisLabelText } from '../plot2d/AxisLabelText';
 import { colors, fonts, TICK_FONT_SIZE } from '../ui/theme';
 import { useLayout } from '../ui/useLayout';
 
@@ -22,10 +23,8 @@ export const AxisLabels = memo(function AxisLabels({ box, lens, size }: Props): 
   const textsWhere = (isName: boolean): ReactNode =>
     labels
       .filter((label) => label.isName === isName)
-      .map(({ key, x, y, text }) => (
-        <Text key={key} x={x} y={y + 0.36 * fontSize}>
-          {text}
-        </Text>
+      .map(({ x, y, text }, index) => (
+        <AxisLabelText key={index} text={text} x={x} y={y + 0.36 * fontSize} />
       ));
 
   return (

@@ -2,7 +2,7 @@ import { memo, type ReactNode, useMemo } from 'react';
 
 import { BOX_AXES, wallGrid } from '@/services/geometry/space/box';
 import { lensOf } from '@/services/geometry/space/camera';
-import type { Box } from '@/services/geometry/space/types';
+import type { Box, Triple } from '@/services/geometry/space/types';
 import type { Camera, Size } from '@/services/geometry/types';
 
 import { colors } from '../ui/theme';
@@ -17,23 +17,20 @@ interface Props {
   size: Size;
 }
 
-function wallsOf(box: Box): (LinesLayer & { axis: number; side: number })[] {
-  const style = { type: 'lines', color: colors.line, width: 1 } as const;
-  return BOX_AXES.flatMap((axis) =>
-    [-1, 1].map((side) => ({ ...style, axis, side, lines: wallGrid(box, axis, side) })),
-  );
+/** `sides` holds, for each axis, the box coordinate of its wall: −1 or 1. */
+function createWallLayer(box: Box, sides: Triple): LinesLayer {
+  const lines = BOX_AXES.flatMap((axis) => wallGrid(box, axis, sides[axis]));
+  return { type: 'lines', lines, color: colors.line, width: 1 };
 }
 
 /** The layers in their numbered box, as one camera sees them. Only the far walls carry a grid. */
 export const SceneView = memo(function SceneView({ box, layers, camera, size }: Props): ReactNode {
-  const walls = useMemo(() => wallsOf(box), [box]);
   const lens = useMemo(() => lensOf(camera, box.extent, size), [camera, box, size]);
-  const nearWalls = walls.filter(({ axis, side }) => side * lens.eye[axis] > 0);
+  const [farX, farY, farZ] = lens.eye.map((coordinate) => (coordinate < 0 ? 1 : -1));
+  const walls = useMemo(() => createWallLayer(box, [farX, farY, farZ]), [box, farX, farY, farZ]);
   return (
     <>
-      <GlCanvas
-        shot={{ layers: [...walls, ...layers], hidden: nearWalls, extent: box.extent, lens, size }}
-      />
+      <GlCanvas shot={{ layers: [walls, ...layers], extent: box.extent, lens, size }} />
       <AxisLabels box={box} lens={lens} size={size} />
     </>
   );

@@ -23,8 +23,6 @@ import { ribbonGeometry } from './ribbons';
 export interface Shot {
   /** Translucent ones are drawn in this order. */
   layers: Layer[];
-  /** Layers that are kept ready but not drawn. */
-  hidden: Layer[];
   extent: Triple;
   lens: Lens;
   /** The part of the GL view that is in use, from its top. */
@@ -79,12 +77,11 @@ export class Stage {
     this.camera.up.set(0, 0, 1);
   }
 
-  draw({ layers, hidden, extent, lens, size }: Shot): void {
+  draw({ layers, extent, lens, size }: Shot): void {
     this.keepOnly(layers);
     layers.forEach((layer, order) => {
       for (const mesh of this.meshesByLayer.get(layer) ?? this.add(layer)) {
         mesh.renderOrder = order;
-        mesh.visible = !hidden.includes(layer);
       }
     });
     this.scene.scale.set(...extent);

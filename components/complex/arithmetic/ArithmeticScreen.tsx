@@ -78,7 +78,7 @@ export function ArithmeticScreen(): ReactNode {
       }
       below={
         <>
-          <OperandFields operands={operands} />
+          <OperandFields operands={operands} textById={typed} />
           {!hidesOperators && (
             <Segmented
               label="Operator"

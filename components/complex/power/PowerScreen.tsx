@@ -56,7 +56,7 @@ export function PowerScreen(): ReactNode {
       }
       below={
         <>
-          {shows('complex') && <OperandFields operands={[base]} />}
+          {shows('complex') && <OperandFields operands={[base]} textById={typed} />}
           {shows('constant') && (
             <WholeNumberField
               name="k"

@@ -10,7 +10,6 @@ import type { Box, Triple } from './types';
 
 /** Text centred on a pixel. */
 export interface AxisLabel extends Point, Size {
-  key: string;
   text: string;
   isName: boolean;
 }
@@ -62,7 +61,7 @@ function labelsAlong(
     const reach =
       outward * (gap + (Math.abs(normal.x) * width + Math.abs(normal.y) * fontSize) / 2);
     const place = { x: x + normal.x * reach, y: y + normal.y * reach };
-    return { ...place, width, height: fontSize, key: `${axis} ${text}`, text, isName: false };
+    return { ...place, width, height: fontSize, text, isName: false };
   }
 
   const range = box.axes[axis];

@@ -28,7 +28,6 @@ function shotOf(layers, yaw = 0) {
   const { extent } = box;
   return {
     layers,
-    hidden: [],
     extent,
     lens: lensOf({ ...DEFAULT_CAMERA, yaw }, extent, size),
     size,
