@@ -16,7 +16,6 @@ import { useIsCramped } from '../../ui/useIsCramped';
 import { useLayout } from '../../ui/useLayout';
 import { ModeHeader } from '../ModeHeader';
 import { OperandFields } from '../OperandFields';
-import { vectorsOf } from '../plane/vectors';
 import { useOperand } from '../useOperand';
 import { useTyped } from '../useTyped';
 import { ResultActions } from '../values/ResultActions';
@@ -40,7 +39,6 @@ export function ArithmeticScreen(): ReactNode {
   const type = useTyped('arithmetic');
   const first = useOperand(Z1, typed.z1, (text) => type({ z1: text }));
   const second = useOperand(Z2, typed.z2, (text) => type({ z2: text }));
-  const operands = [first, second];
   const style = useStyle(first.tree, second.tree);
   const { isShort } = useLayout();
   const hidesOperators = useIsCramped() && isShort;
@@ -52,6 +50,7 @@ export function ArithmeticScreen(): ReactNode {
     () => (z1 && z2 ? attempt(() => calculate(z1, z2)) : NO_OUTCOME),
     [calculate, z1, z2],
   );
+  const operands = [first, second];
   const result = outcome.value;
   const calculation = z1 && z2 && result && { operator, z1, z2, result };
 
@@ -70,8 +69,9 @@ export function ArithmeticScreen(): ReactNode {
       }
       plot={
         <ArithmeticPlot
-          vectors={vectorsOf(operands, resultName, result)}
-          handles={operands.flatMap(({ handles }) => handles)}
+          first={first}
+          second={second}
+          resultName={resultName}
           calculation={calculation}
           style={style}
         />

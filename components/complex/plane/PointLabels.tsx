@@ -9,7 +9,8 @@ import { type Obstacle, placeLabels } from '@/services/geometry/labels';
 import type { Frame, Point } from '@/services/geometry/types';
 import { toPixels } from '@/services/geometry/viewport';
 
-import { colors, TOUCH_TARGET } from '../../ui/theme';
+import { getResetButtonArea } from '../../plot2d/ResetViewButton';
+import { colors } from '../../ui/theme';
 import { useLayout } from '../../ui/useLayout';
 import { visibleEnd } from './Arrow';
 import { HANDLE_RADIUS, ORIGIN } from './ComplexPlane';
@@ -56,7 +57,7 @@ function furnitureOf(frame: Frame): Obstacle[] {
     { x: origin.x - 12, y: height / 2, width: 28, height, weight: 0.5 },
     { x: width - 16, y: origin.y - 12, width: 24, height: 18, weight: 10 },
     { x: origin.x + 16, y: 14, width: 24, height: 18, weight: 10 },
-    { x: width - 30, y: 26, width: TOUCH_TARGET, height: TOUCH_TARGET, weight: 20 },
+    { ...getResetButtonArea(frame.size), weight: 20 },
   ];
 }
 

@@ -10,6 +10,7 @@ import { distanceBetween } from '@/services/geometry/polylines';
 import type { Frame } from '@/services/geometry/types';
 import { contains, toPixels } from '@/services/geometry/viewport';
 
+import { getResetButtonArea } from '../../plot2d/ResetViewButton';
 import { colors } from '../../ui/theme';
 import { useLayout } from '../../ui/useLayout';
 import { PlaneLabels, sizeOfLabel } from '../plane/PlaneLabels';
@@ -38,7 +39,7 @@ interface Label {
 const GAP = 9;
 const MOST_LABELLED_BY_VALUE = 16;
 
-/** Null if any label would touch another, or be pushed onto its vertex by the edge of the view. */
+/** Null if any label overlaps another or the reset button, or is clamped onto its vertex. */
 function tryScheme(
   { fontSize, every, boxOf }: Scheme,
   roots: ComplexValue[],
@@ -58,6 +59,7 @@ function tryScheme(
     const patch = keptInside(wanted, frame.size);
     if (
       distanceBetween(patch, wanted) > GAP ||
+      overlapArea(patch, getResetButtonArea(frame.size)) > 0 ||
       labels.some((other) => overlapArea(patch, other.patch) > 0)
     )
       return null;
