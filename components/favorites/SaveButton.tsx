@@ -40,6 +40,7 @@ export function SaveButton({ plot, needs, isInBar }: Props): ReactNode {
         icon={saved ? 'star' : 'star-outline'}
         color={saved ? colors.amber : colors.text}
         label="Save"
+        isSelected={saved !== undefined}
         onPress={ask}
       />
       {isAsking && (

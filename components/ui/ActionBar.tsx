@@ -15,9 +15,15 @@ export function ActionBar({ children }: { children: ReactNode }): ReactNode {
   return <Card style={[styles.bar, isCramped && styles.hidden]}>{children}</Card>;
 }
 
-export function ActionButton({ icon, label, color, onPress }: IconButtonProps): ReactNode {
+export function ActionButton(props: IconButtonProps): ReactNode {
+  const { icon, label, color, isSelected, onPress } = props;
   return (
-    <Touchable aria-label={label} onPress={() => onPress()} style={styles.action}>
+    <Touchable
+      aria-label={label}
+      isSelected={isSelected}
+      onPress={() => onPress()}
+      style={styles.action}
+    >
       <Icon name={icon} color={color} />
       <Text variant="tiny" numberOfLines={1} maxFontSizeMultiplier={1.3}>
         {label}

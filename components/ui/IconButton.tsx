@@ -10,12 +10,19 @@ export interface IconButtonProps {
   label: string;
   color?: string;
   size?: number;
+  isSelected?: boolean;
   onPress(): void;
 }
 
-export function IconButton({ icon, label, color, size = 24, onPress }: IconButtonProps): ReactNode {
+export function IconButton(props: IconButtonProps): ReactNode {
+  const { icon, label, color, size = 24, isSelected, onPress } = props;
   return (
-    <Touchable aria-label={label} onPress={() => onPress()} style={styles.button}>
+    <Touchable
+      aria-label={label}
+      isSelected={isSelected}
+      onPress={() => onPress()}
+      style={styles.button}
+    >
       <Icon name={icon} color={color} size={size} />
     </Touchable>
   );

@@ -8,14 +8,18 @@ import {
 } from 'react-native';
 
 interface Props extends Omit<PressableProps, 'style'> {
+  /** The state of a two-state button, for screen readers. */
+  isSelected?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** The base of everything that can be tapped: a button that shows it is pressed or disabled. */
-export function Touchable({ style, ...rest }: Props): ReactNode {
+export function Touchable({ isSelected, style, ...rest }: Props): ReactNode {
   return (
     <Pressable
       role="button"
+      aria-pressed={isSelected}
+      accessibilityState={{ selected: isSelected }}
       style={({ pressed }) => [style, pressed && styles.pressed, rest.disabled && styles.disabled]}
       {...rest}
     />

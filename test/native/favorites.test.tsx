@@ -38,3 +38,12 @@ test('going to the background stores an edit without waiting for a timer', async
   await act(async () => listen.mock.calls.forEach(([, onChange]) => onChange('background')));
   expect(storage.items.get('lastExpressionByTab')).toContain('x+2y');
 });
+
+test('the star of a saved plot is reported as selected', async () => {
+  await launch();
+  await tap('Complex');
+  expect(screen.getByLabelText('Save')).not.toBeSelected();
+  await tap('Save');
+  await submitName('Product');
+  expect(screen.getByLabelText('Save')).toBeSelected();
+});
