@@ -10,7 +10,6 @@ const config: ExpoConfig = {
   ...app,
   name: `${app.name} Sandbox`,
   icon: `../${app.icon}`,
-  web: { ...app.web, favicon: `../${app.web?.favicon}` },
 };
 
 export default config;
