@@ -1,6 +1,8 @@
 import { EDITED_ID } from '@/services/expression/workspace';
 import { useStores, useToast } from '@/stores/hooks';
 
+import { createReplacedToast } from '../navigation/replacedToast';
+
 /** Puts a formula in B, and offers Undo if that replaces the user's own. */
 export function useFillB(): (source: string) => void {
   const { workspace, keyboard } = useStores();
@@ -17,7 +19,7 @@ export function useFillB(): (source: string) => void {
       fill(isSameKind ? { compareB: before } : { compareA: data.compareA, compareB: before });
     }
     if (before.id === EDITED_ID && before.source.trim() !== '') {
-      toast({ message: 'Replaced what you typed', action: { label: 'Undo', run: undo } });
+      toast(createReplacedToast(before, undo));
     }
   };
 }

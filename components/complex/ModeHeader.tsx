@@ -27,7 +27,7 @@ export function ModeHeader({ expression, isComplete }: Props): ReactNode {
       <Segmented label="Mode" segments={MODES} value={mode} onChange={setMode} />
       <SaveButton
         plot={{ expression, compareWith: null }}
-        needs={isComplete ? null : 'Give every field a value first'}
+        needs={isComplete ? null : 'Give every field a valid value first'}
       />
     </HeaderRow>
   );

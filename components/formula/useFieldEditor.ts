@@ -95,7 +95,7 @@ export function useFieldEditor(
     },
     onKeyPress({ nativeEvent }) {
       ignoreSelectionUntil.current = 0;
-      if (nativeEvent.key === 'Escape') keyboard.getState().close();
+      if (['Escape', 'Tab'].includes(nativeEvent.key)) keyboard.getState().close();
     },
   };
   return [isEditing, inputProps];

@@ -3,9 +3,11 @@ import { useCallback } from 'react';
 
 import { destinationOf } from '@/services/expression/destination';
 import type { Plot } from '@/services/expression/expression';
-import { losesOwnWork } from '@/services/expression/ownWork';
+import { findOverwrittenExpression } from '@/services/expression/ownWork';
 import { slotsOf } from '@/services/expression/workspace';
 import { useStores } from '@/stores/hooks';
+
+import { createReplacedToast } from './replacedToast';
 
 /** The entries of `current` that `changes` would replace. */
 function replacedBy<Data extends object>(changes: Partial<Data>, current: Data): Partial<Data> {
@@ -31,11 +33,8 @@ export function useOpenPlot(): (plot: Plot) => void {
         workspace.getState().fill(slotsBefore);
         view.getState().change(viewBefore);
       }
-      if (losesOwnWork(slotsBefore, slots)) {
-        toasts
-          .getState()
-          .show({ message: 'Replaced what you typed', action: { label: 'Undo', run: undo } });
-      }
+      const overwritten = findOverwrittenExpression(slotsBefore, slots);
+      if (overwritten) toasts.getState().show(createReplacedToast(overwritten, undo));
     },
     [workspace, view, toasts],
   );

@@ -1,9 +1,10 @@
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { View } from 'react-native';
 
 import type { DistributionType } from '@/services/expression/distribution';
 import { italic, type MathBox } from '@/services/formula/typeset/box';
 import type { ParameterName } from '@/services/probability/fields';
+import { getSliderRange } from '@/services/probability/sliderRange';
 import { useViewSetting } from '@/stores/hooks';
 
 import { FieldMessage } from '../formula/FieldMessage';
@@ -13,32 +14,44 @@ import { useField } from './useField';
 
 type Props = Pick<SliderProps, 'onSlidingChange'>;
 
-interface Parameter extends Pick<SliderProps, 'label' | 'min' | 'max' | 'step'> {
+interface Parameter {
   name: ParameterName;
+  label: string;
   symbol: MathBox;
 }
 
 const PARAMETERS: Record<DistributionType, Parameter[]> = {
   binomial: [
-    { name: 'n', label: 'n', symbol: italic('n'), min: 1, max: 200, step: 1 },
-    { name: 'p', label: 'p', symbol: italic('p'), min: 0, max: 1, step: 0.01 },
+    { name: 'n', label: 'n', symbol: italic('n') },
+    { name: 'p', label: 'p', symbol: italic('p') },
   ],
   normal: [
-    { name: 'mu', label: 'μ', symbol: italic('μ'), min: -10, max: 10, step: 0.1 },
-    { name: 'sigma', label: 'σ', symbol: italic('σ'), min: 0.1, max: 10, step: 0.1 },
+    { name: 'mu', label: 'μ', symbol: italic('μ') },
+    { name: 'sigma', label: 'σ', symbol: italic('σ') },
   ],
 };
 
-function ParameterField({ name, ...slider }: Parameter & Props): ReactNode {
+function ParameterField({ name, onSlidingChange, ...slider }: Parameter & Props): ReactNode {
   const { value, error, ...field } = useField(name);
+  // The range stays fixed for the duration of a drag.
+  const [valueAtDragStart, setValueAtDragStart] = useState<number | null>(null);
+  const range = getSliderRange(name, valueAtDragStart ?? value ?? 0);
+
+  function setSliding(isSliding: boolean): void {
+    setValueAtDragStart(isSliding ? value : null);
+    onSlidingChange?.(isSliding);
+  }
+
   return (
     <View>
       <SliderField
         {...slider}
+        {...range}
         {...field}
         testID={`field-${name}`}
-        value={value ?? slider.min}
+        value={value ?? range.min}
         hasError={error !== null}
+        onSlidingChange={setSliding}
       />
       <FieldMessage isCompact error={error} />
     </View>

@@ -17,20 +17,22 @@ import { SummaryCard } from './results/SummaryCard';
 /** Each part reads the store itself, so that a moving slider redraws only what it changes. */
 export function ProbabilityScreen(): ReactNode {
   const [isSliding, setIsSliding] = useState(false);
-  const { isLarge, isWide } = useLayout();
+  const { isLarge, isWide, isShort } = useLayout();
   // The fields' message lines then keep them apart.
   const isTyping = useIsTyping();
+  const isCompact = isTyping && isShort;
   return (
     <Screen
       header={<DistributionHeader />}
       plot={<DistributionChart isHeld={isSliding} />}
       below={
         <>
-          <SummaryCard />
-          <View style={!isTyping && styles.spaced}>
+          {!isCompact && <SummaryCard />}
+          <View style={(!isTyping || isShort) && styles.spaced}>
             <ParameterFields onSlidingChange={setIsSliding} />
             <RangeFields />
           </View>
+          {isCompact && <SummaryCard isAnswerOnly />}
           {isLarge && !isTyping && (
             <View style={[styles.spaced, !isWide && styles.sideBySide]}>
               <OutsideCard />

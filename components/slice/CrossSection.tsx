@@ -26,7 +26,8 @@ export const TITLE = 'Cross Section';
 function SaveSection(): ReactNode {
   const [expression] = useExpression('slice');
   const { plane } = expression.params;
-  const needs = readNumber(plane.typed).value === null ? 'Give c a value first' : null;
+  const needs =
+    readNumber(plane.typed).value === null ? 'Correct the underlined value first' : null;
   return <SaveButton plot={{ expression, compareWith: null }} needs={needs} />;
 }
 

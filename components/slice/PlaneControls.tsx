@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Plane } from '@/services/expression/plots';
+import { fitPlaneToBox } from '@/services/expression/fitPlane';
 import { readNumber, requireValue } from '@/services/formula/readNumber';
 import { italic } from '@/services/formula/typeset/box';
 import {
@@ -11,7 +11,6 @@ import {
   type PlaneType,
 } from '@/services/geometry/section/planes';
 import type { Box } from '@/services/geometry/space/types';
-import { tickLabel } from '@/services/geometry/ticks';
 import { useExpression, useStores } from '@/stores/hooks';
 
 import { FieldMessage } from '../formula/FieldMessage';
@@ -28,22 +27,17 @@ interface Props {
 const SEGMENTS = PLANE_TYPES.map((type) => ({ value: type, label: `${type} = c` }));
 const SYMBOL = italic('c');
 
-/** The plane of another type: at the same c if that is inside the box, or else through its middle. */
-function turned(plane: Plane, type: PlaneType, box: Box): Plane {
-  const { min, max, middle } = notchesOf(axisAcross(box, type));
-  const keepsC = type === plane.type || (plane.c > min && plane.c < max);
-  return keepsC ? { ...plane, type } : { type, c: middle, typed: tickLabel(middle) };
-}
-
 const PlaneTypes = memo(function PlaneTypes({ box, type }: Props & { type: PlaneType }): ReactNode {
   const { workspace } = useStores();
 
-  function turnTo(next: PlaneType): void {
+  function setPlaneType(next: PlaneType): void {
+    if (next === type) return;
     const { data, edit } = workspace.getState();
-    edit('slice', { params: { plane: turned(data.slice.params.plane, next, box) } });
+    const plane = fitPlaneToBox({ ...data.slice.params.plane, type: next }, box);
+    edit('slice', { params: { plane } });
   }
 
-  return <Segmented label="Plane" segments={SEGMENTS} value={type} onChange={turnTo} />;
+  return <Segmented label="Plane" segments={SEGMENTS} value={type} onChange={setPlaneType} />;
 });
 
 export function PlaneControls({ box }: Props): ReactNode {

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,7 +7,7 @@ import { Row } from './Row';
 import { Text } from './Text';
 import { space, TOUCH_TARGET } from './theme';
 import { ToastOutlet } from './ToastOutlet';
-import { useScreenInsets } from './useScreenInsets';
+import { useScreenMargins } from './useScreenMargins';
 
 interface Props {
   title: string;
@@ -18,16 +19,12 @@ interface Props {
 
 /** The frame of a tab that lists plots. It stays mounted behind other tabs, to keep its place. */
 export function ListScreen({ title, accessory, children }: Props): ReactNode {
-  const insets = useScreenInsets();
-  const margins = {
-    marginTop: insets.top,
-    marginLeft: insets.left,
-    marginRight: insets.right,
-    marginBottom: insets.bottom,
-  };
+  const margins = useScreenMargins();
+  // A browser would keep the controls of a hidden tab in the Tab order.
+  const inert = !useIsFocused();
 
   return (
-    <View role="main" style={[styles.screen, margins]}>
+    <View role="main" {...{ inert }} style={[styles.screen, margins]}>
       <Row style={styles.header}>
         <Text role="heading" variant="display" maxFontSizeMultiplier={1.2}>
           {title}

@@ -9,7 +9,7 @@ import { ControlScroll } from './ControlScroll';
 import { colors, space } from './theme';
 import { ToastOutlet } from './ToastOutlet';
 import { useLayout } from './useLayout';
-import { useScreenInsets } from './useScreenInsets';
+import { useScreenMargins } from './useScreenMargins';
 
 interface Props {
   header?: ReactNode;
@@ -30,23 +30,17 @@ export function Screen({ header, above, plot, below, isStacked }: Props): ReactN
   const { width, height } = useWindowDimensions();
   const { isShort, ...layout } = useLayout();
   const isWide = layout.isWide && !isStacked;
-  const insets = useScreenInsets();
+  const margins = useScreenMargins();
 
   const columnWidth = clamp(width * 0.44, 300, 400);
   const column = isWide && { width: columnWidth };
   const plotPlace = isWide
     ? [styles.plotBeside, { left: columnWidth }]
     : [styles.plotBetween, { minHeight: Math.ceil(height / (isTyping ? 5 : 3)) }];
-  const margins = {
-    marginTop: insets.top,
-    marginLeft: insets.left,
-    marginRight: insets.right,
-    marginBottom: isTyping ? 0 : insets.bottom,
-  };
 
   return (
     <KeyboardHostContext value={hostId}>
-      <View role="main" style={[styles.screen, margins]}>
+      <View role="main" style={[styles.screen, margins, isTyping && styles.withKeyboard]}>
         {header && (
           <View style={[styles.header, column, isTyping && isShort && styles.hidden]}>
             {header}
@@ -80,6 +74,8 @@ export function Screen({ header, above, plot, below, isStacked }: Props): ReactN
 
 const styles = StyleSheet.create({
   screen: { flex: 1, paddingTop: space.md },
+  // FormulaKeyboard applies the bottom inset as its own padding.
+  withKeyboard: { marginBottom: 0 },
   header: { paddingHorizontal: space.lg, paddingBottom: space.sm },
   hidden: { display: 'none' },
   plot: { flex: 1, zIndex: 0 },

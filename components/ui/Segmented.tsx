@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type KeyboardEvent, type ReactNode, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from './Text';
@@ -21,19 +21,42 @@ interface Props<Value> {
   onChange(value: Value): void;
 }
 
+const INDEX_OFFSET_BY_KEY: Record<string, number | undefined> = {
+  ' ': 0,
+  ArrowLeft: -1,
+  ArrowUp: -1,
+  ArrowRight: 1,
+  ArrowDown: 1,
+};
+
 export function Segmented<Value>({ label, segments, value, onChange }: Props<Value>): ReactNode {
+  const buttons = useRef<(View | null)[]>([]);
+
+  function selectByKey(event: KeyboardEvent, focusedIndex: number): void {
+    const offset = INDEX_OFFSET_BY_KEY[event.key];
+    if (offset === undefined) return;
+    event.preventDefault();
+    const index = (focusedIndex + offset + segments.length) % segments.length;
+    buttons.current[index]?.focus();
+    onChange(segments[index].value);
+  }
+
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
-      {segments.map((segment) => {
+      {segments.map((segment, index) => {
         const isChosen = segment.value === value;
         return (
           <Touchable
             key={segment.label}
+            ref={(button) => {
+              buttons.current[index] = button;
+            }}
             testID={segment.testID}
             role="radio"
             aria-label={segment.label}
             aria-checked={isChosen}
             onPress={() => onChange(segment.value)}
+            {...{ onKeyDown: (event: KeyboardEvent) => selectByKey(event, index) }}
             style={[
               styles.segment,
               segment.label.includes(' ') && styles.wrapping,

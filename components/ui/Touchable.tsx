@@ -1,13 +1,15 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import {
   Pressable,
   type PressableProps,
   type StyleProp,
   StyleSheet,
+  type View,
   type ViewStyle,
 } from 'react-native';
 
 interface Props extends Omit<PressableProps, 'style'> {
+  ref?: Ref<View>;
   /** The state of a two-state button, for screen readers. */
   isSelected?: boolean;
   style?: StyleProp<ViewStyle>;

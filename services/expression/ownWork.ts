@@ -16,9 +16,13 @@ function isKeptBy(old: Expression, next: Expression): boolean {
     : isSameExpression(old, next);
 }
 
-/** Whether filling these slots anew would replace something that the user typed. */
-export function losesOwnWork(before: Partial<Workspace>, after: Partial<Workspace>): boolean {
-  return Object.entries(before).some(
+/** The first user-edited expression in `before` that `after` overwrites, if any. */
+export function findOverwrittenExpression(
+  before: Partial<Workspace>,
+  after: Partial<Workspace>,
+): Expression | undefined {
+  const entry = Object.entries(before).find(
     ([slot, old]) => isOwnWork(old) && !isKeptBy(old, after[slot as Slot] ?? old),
   );
+  return entry?.[1];
 }

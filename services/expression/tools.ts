@@ -1,10 +1,21 @@
-import { centreOf } from '../geometry/viewport';
-import { formatNumber } from '../numbers/format';
+import { parseFormula } from '../formula/parse';
+import { MIN_RESOLUTION } from '../geometry/limits';
+import { boxOver } from '../geometry/space/box';
+import { heightRangeOf } from '../geometry/surface/heightRange';
+import { sampleSurface } from '../geometry/surface/sampleSurface';
 import type { Plot } from './expression';
-import type { ComparableExpression, Plane } from './plots';
+import { fitPlaneToBox } from './fitPlane';
+import type { ComparableExpression, Plane, SliceExpression, SurfaceExpression } from './plots';
 import { COPIED_ID, type Workspace } from './workspace';
 
 export type Tool = 'slice' | 'revolve' | 'compare';
+
+function chooseInitialPlane({ source, params }: SurfaceExpression, last: SliceExpression): Plane {
+  const { compiled } = parseFormula(source, 'surface3d');
+  if (!compiled || source === last.source) return last.params.plane;
+  const heights = heightRangeOf([sampleSurface(compiled, params.domain, MIN_RESOLUTION)]);
+  return fitPlaneToBox(last.params.plane, boxOver(params.domain, heights));
+}
 
 /** What a tool opens on, given a tab's expression. It keeps what it can of its last use. */
 export function toolPlot(tool: Tool, expression: ComparableExpression, last: Workspace): Plot {
@@ -19,11 +30,7 @@ export function toolPlot(tool: Tool, expression: ComparableExpression, last: Wor
       compareWith: null,
     };
   }
-  const c = Number(centreOf(expression.params.domain).x.toPrecision(6));
-  const isSameSurface = last.slice.source === expression.source;
-  const plane: Plane = isSameSurface
-    ? last.slice.params.plane
-    : { type: 'x', c, typed: formatNumber(c, 6) };
+  const plane = chooseInitialPlane(expression, last.slice);
   return {
     expression: { ...expression, id: COPIED_ID, params: { ...expression.params, plane } },
     compareWith: null,

@@ -49,6 +49,19 @@ test('Use as z₁ keeps the value of an operand with an unclosed bracket', async
   expect(screen.getByTestId('result-polar')).toHaveAccessibleName(/50 ∠ ≈?2\.553/);
 });
 
+test.each([
+  ['Power', 'k', '12'],
+  ['Roots of Unity', 'n', '60'],
+])('%s shows no result for %s = %s', async (mode, fieldName, text) => {
+  await launch();
+  await tap('Complex');
+  await tap(mode);
+  fireEvent.changeText(screen.getByTestId(`field-${fieldName}`), text);
+  await settle();
+  expect(screen.queryByTestId('result-rect')).toBeNull();
+  expect(screen.getByText(`Fix ${fieldName} to get a result.`)).toBeOnTheScreen();
+});
+
 test('the pushed screens render, and Back returns to the tab', async () => {
   await launch();
   await type('x', 'y', 'Done');

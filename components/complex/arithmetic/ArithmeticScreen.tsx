@@ -1,7 +1,7 @@
 import { type ReactNode, useMemo } from 'react';
 
 import { attempt, NO_OUTCOME } from '@/services/complex/evaluate';
-import { OPERATORS, workingOf } from '@/services/complex/modes/operators';
+import { OPERATORS, buildWorking } from '@/services/complex/modes/operators';
 import { polarSpellingOf, textToReuse } from '@/services/complex/writing/typedForms';
 import { COMPLEX_OPERATORS } from '@/services/expression/complex';
 import { OPERATOR_SIGNS } from '@/services/expression/describe';
@@ -53,12 +53,12 @@ export function ArithmeticScreen(): ReactNode {
   const operands = [first, second];
   const result = outcome.value;
   const calculation = z1 && z2 && result && { operator, z1, z2, result };
+  const prefersPolar = operands.every(({ tree }) => polarSpellingOf(tree));
 
   function reuseResult(): void {
     if (!result || !first.tree || !second.tree) return;
     // Built from the trees, because the typed text may have unclosed brackets or a "z =" prefix.
     const source = `(${toText(first.tree)}) ${OPERATOR_SIGNS[operator]} (${toText(second.tree)})`;
-    const prefersPolar = operands.every(({ tree }) => polarSpellingOf(tree));
     type({ z1: textToReuse(result, source, prefersPolar, style) });
   }
 
@@ -88,7 +88,9 @@ export function ArithmeticScreen(): ReactNode {
             />
           )}
           <ValuesCard operands={operands} resultName={resultName} outcome={outcome} style={style} />
-          <ResultActions working={calculation && (() => workingOf(calculation, style))}>
+          <ResultActions
+            working={calculation && (() => buildWorking(calculation, style, prefersPolar))}
+          >
             <Button label="Use as z₁" isSnug disabled={!result} onPress={reuseResult} />
             <Button label="Swap" isSnug onPress={() => type({ z1: typed.z2, z2: typed.z1 })} />
           </ResultActions>

@@ -32,9 +32,12 @@ export function PowerScreen(): ReactNode {
   const base = useOperand(Z, typed.z, (text) => type({ z: text }));
   const style = useStyle(base.tree);
   const z = base.value;
-  const outcome = useMemo(() => (z ? wholePower(z, k) : NO_OUTCOME), [z, k]);
-  const result = outcome.value;
   const isExponentValid = readWholeNumber(typed.k, 'k', -MAX_POWER, MAX_POWER).error === null;
+  const outcome = useMemo(
+    () => (z && isExponentValid ? wholePower(z, k) : NO_OUTCOME),
+    [z, k, isExponentValid],
+  );
+  const result = outcome.value;
   // A short screen has room for one field and the result above the keyboard.
   const { isShort } = useLayout();
   const editedKind = useStore(useStores().keyboard, ({ editor }) => editor?.kind);
@@ -69,7 +72,13 @@ export function PowerScreen(): ReactNode {
               }
             />
           )}
-          <ValuesCard operands={[base]} resultName={powerName(k)} outcome={outcome} style={style} />
+          <ValuesCard
+            operands={[base]}
+            resultName={powerName(k)}
+            outcome={outcome}
+            invalidFieldName={isExponentValid ? undefined : 'k'}
+            style={style}
+          />
           <ResultActions
             working={z && result && !isZero(z) ? () => deMoivre(z, k, result, style) : null}
           />

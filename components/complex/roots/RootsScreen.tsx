@@ -33,7 +33,11 @@ export function RootsScreen(): ReactNode {
   return (
     <Screen
       header={<ModeHeader expression={expression} isComplete={isCountValid} />}
-      plot={<RootsPlot roots={roots} chosen={chosen} style={style} onChoose={setTapped} />}
+      plot={
+        <View style={[styles.plot, !isCountValid && styles.stale]}>
+          <RootsPlot roots={roots} chosen={chosen} style={style} onChoose={setTapped} />
+        </View>
+      }
       below={
         <>
           <Row style={styles.settings}>
@@ -55,13 +59,14 @@ export function RootsScreen(): ReactNode {
           <ValuesCard
             operands={[]}
             resultName={rootName(chosen)}
-            outcome={{ value: roots[chosen], fault: null }}
+            outcome={{ value: isCountValid ? roots[chosen] : null, fault: null }}
+            invalidFieldName={isCountValid ? undefined : 'n'}
             style={style}
           />
           {!isCramped && (
             <RootList
               roots={listed}
-              isStale={listed !== roots}
+              isStale={listed !== roots || !isCountValid}
               chosen={chosen}
               style={style}
               onChoose={setTapped}
@@ -74,6 +79,8 @@ export function RootsScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  plot: { flex: 1 },
+  stale: { opacity: 0.3 },
   settings: { alignItems: 'flex-start' },
   slider: { flex: 1 },
 });

@@ -18,22 +18,23 @@ interface Props {
   children?: ReactNode;
 }
 
-/** The buttons under a result, and its working: below them on a wide screen, in a sheet otherwise. */
+/** The buttons under a result, and its working: inline on a wide, tall screen, else in a sheet. */
 export function ResultActions({ working, children }: Props): ReactNode {
-  const { isWide } = useLayout();
+  const { isWide, isShort } = useLayout();
+  const isWorkingInline = isWide && !isShort;
   const [isOpen, setIsOpen] = useState(false);
   if (useIsCramped()) return null;
   return (
     <>
       <Row wraps style={styles.buttons}>
-        {!isWide && (
+        {!isWorkingInline && (
           <Button label="Working" isSnug disabled={!working} onPress={() => setIsOpen(true)} />
         )}
         {children}
         <AngleButton />
       </Row>
-      {working && isWide && <Working sections={working()} />}
-      {working && !isWide && isOpen && (
+      {working && isWorkingInline && <Working sections={working()} />}
+      {working && !isWorkingInline && isOpen && (
         <Sheet title="Working" onClose={() => setIsOpen(false)}>
           <Working sections={working()} />
         </Sheet>

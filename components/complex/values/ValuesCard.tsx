@@ -16,6 +16,8 @@ interface Props {
   operands: Operand[];
   resultName: string;
   outcome: Outcome;
+  /** A field other than the operands whose error prevents a result. */
+  invalidFieldName?: string;
   style: Style;
 }
 
@@ -31,11 +33,18 @@ function absenceOf({ name, error, fault }: Operand): Absence {
   return { fault, hint: `${error ? 'Fix' : 'Type'} ${name} to get a result.` };
 }
 
-export function ValuesCard({ operands, resultName, outcome, style }: Props): ReactNode {
-  const { value: result, fault } = outcome;
+function explainMissingResult({ operands, outcome, invalidFieldName }: Props): Absence | null {
+  const invalidOperand = operands.find(({ value }) => !value);
+  if (invalidOperand) return absenceOf(invalidOperand);
+  if (invalidFieldName) return { fault: null, hint: `Fix ${invalidFieldName} to get a result.` };
+  return outcome.fault && { fault: outcome.fault, hint: HINTS[outcome.fault] };
+}
+
+export function ValuesCard(props: Props): ReactNode {
+  const { operands, resultName, style } = props;
+  const result = props.outcome.value;
   const isCramped = useIsCramped();
-  const lacking = operands.find(({ value }) => !value);
-  const reason = lacking ? absenceOf(lacking) : fault && { fault, hint: HINTS[fault] };
+  const reason = explainMissingResult(props);
   return (
     <Card style={styles.card}>
       {!isCramped && operands.length > 0 && (

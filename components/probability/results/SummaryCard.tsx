@@ -26,7 +26,7 @@ function fontSizes(
 }
 
 /** The statistics and the range's probability. They go grey while they lag behind a faulty field. */
-export function SummaryCard(): ReactNode {
+export function SummaryCard({ isAnswerOnly }: { isAnswerOnly?: boolean }): ReactNode {
   const { dist } = useThrottledExpression().params;
   const layout = useLayout();
   const sizes = fontSizes(layout, useWindowDimensions().width);
@@ -34,6 +34,17 @@ export function SummaryCard(): ReactNode {
   const isStale = hasFaultyField(dist);
   const answer = insideRange(dist);
   useAnnouncement(answer.text && `${answer.name} ${spoken(answer.text)}`);
+
+  const answerView = (
+    <FigureView
+      {...answer}
+      isAnswer
+      fontSize={sizes.answer}
+      color={isStale ? colors.muted : colors.magenta}
+      style={isAnswerOnly ? styles.answerLine : styles.answer}
+    />
+  );
+  if (isAnswerOnly) return answerView;
 
   return (
     <Card testID="summary" style={[styles.card, isNarrow && styles.narrow]}>
@@ -46,13 +57,7 @@ export function SummaryCard(): ReactNode {
           style={layout.isWide ? styles.third : styles.statistic}
         />
       ))}
-      <FigureView
-        {...answer}
-        isAnswer
-        fontSize={sizes.answer}
-        color={isStale ? colors.muted : colors.magenta}
-        style={styles.answer}
-      />
+      {answerView}
     </Card>
   );
 }
@@ -64,4 +69,10 @@ const styles = StyleSheet.create({
   statistic: { minWidth: '18%' },
   third: { minWidth: '29%' },
   answer: { minWidth: '30%' },
+  answerLine: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+  },
 });

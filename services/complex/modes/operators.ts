@@ -121,8 +121,12 @@ function inPolarForm({ operator, z1, z2, result }: Calculation, style: Style): W
   return [{ title, chains: [moduli, angles] }, ...turn];
 }
 
-/** The working of a calculation, in both forms. The polar one leads if only it is exact. */
-export function workingOf(calculation: Calculation, style: Style): WorkingSection[] {
+/** The working in both forms. Polar is first if `prefersPolar`, or if only it is exact. */
+export function buildWorking(
+  calculation: Calculation,
+  style: Style,
+  prefersPolar = false,
+): WorkingSection[] {
   const { operator, z1, z2, result } = calculation;
   const section = (title: string, stepsOf: typeof collecting): WorkingSection => ({
     title,
@@ -142,5 +146,5 @@ export function workingOf(calculation: Calculation, style: Style): WorkingSectio
       : section(divisionTitle, rationalising);
   const isBestInPolar = [z1, z2].some(({ re, im }) => !re.exact || !im.exact) && result.angle.exact;
   const polar = inPolarForm(calculation, style);
-  return isBestInPolar ? [...polar, inRectForm] : [inRectForm, ...polar];
+  return prefersPolar || isBestInPolar ? [...polar, inRectForm] : [inRectForm, ...polar];
 }

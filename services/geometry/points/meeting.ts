@@ -44,7 +44,7 @@ function summaryOf(contact: Contact, { readings, isCrowded }: PointSet, frame: F
   }
   if (isCrowded) return 'Too many intersections to mark them all. Zoom in.';
   if (readings.length === 0) return 'The curves do not meet in view';
-  return readings.length > 2 ? `They meet at ${readings.length} points` : 'The curves meet at';
+  return readings.length > 2 ? `${readings.length} intersections in view` : 'In view, they meet at';
 }
 
 /** The intersections of two curves that are in view. */

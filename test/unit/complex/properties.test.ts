@@ -1,7 +1,7 @@
 import { Complex } from 'complex.js';
 import fc from 'fast-check';
 
-import { workingOf } from '@/services/complex/modes/operators';
+import { buildWorking } from '@/services/complex/modes/operators';
 import { deMoivre, wholePower } from '@/services/complex/modes/power';
 import { areProvedEqual } from '@/services/complex/real';
 import type { ComplexValue } from '@/services/complex/value';
@@ -172,7 +172,7 @@ test('each line of working is true', () => {
     styles,
     fc.integer({ min: -10, max: 10 }),
     (calculation, style, k) => {
-      const working = workingOf(calculation, style);
+      const working = buildWorking(calculation, style);
       expectTrue(working);
       expectNear(
         plainValue(working.find(({ isStacked }) => isStacked)!.chains[0].steps.at(-1)!),
