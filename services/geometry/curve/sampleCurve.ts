@@ -21,6 +21,8 @@ const MOST_SAG = 0.15;
 const MOST_HIDDEN = 0.5;
 
 const WORK_BUDGET = 2_400_000;
+/** For a short formula, the sampler's own overhead dominates the cost of an evaluation. */
+const MIN_EVALUATION_COST = 24;
 
 function splitIntoPieces(profile: Profile, region: Bounds, pixel: Point): Piece[] {
   const pieces: Piece[] = [];
@@ -72,11 +74,12 @@ export function sampleCurve(profile: Profile, frame: Frame, region = frame.bound
   const budget = { evaluations: 0 };
   const view = { min: region.yMin, max: region.yMax };
   const tolerance = MOST_HIDDEN * pixel.y;
+  const evaluationCost = Math.max(profile.cost, MIN_EVALUATION_COST);
   const tracing: Tracing = {
     profile: chargedTo(budget, withoutNoise(profile, view, tolerance)),
     view,
     tolerance,
-    evaluations: (WORK_BUDGET * frame.detail) / (profile.cost * columns),
+    evaluations: (WORK_BUDGET * frame.detail) / (evaluationCost * columns),
     budget,
     draw(from, to) {
       if (Number.isNaN(from.y) || Number.isNaN(to.y)) return;

@@ -23,7 +23,7 @@ const EVALUATIONS_PER_RIM = 40;
 const STEPS_PER_RIM = 600;
 const TRIAL_CELLS = 16;
 const MOST_POLES = 64;
-const FEWEST_CELLS = 8;
+const FEWEST_CELLS = 4;
 /** A jump under this share of the middle half of the heights is about a pixel, and is joined. */
 const SLIGHT_JUMP = 1 / 50;
 const CROWDED_SHARE = 0.1;
