@@ -27,11 +27,10 @@ export class App {
     return this.complaints.filter((text) => !this.expected.some((pattern) => pattern.test(text)));
   }
 
-  /** Launches the app, and goes to a tab if one is named. */
-  async open(tab?: string) {
-    await this.page.goto('/');
+  /** Launches the app on the route of `tab`, or on the root route. */
+  async open(tab = '') {
+    await this.page.goto(`/${tab}`);
     await this.id('tab-3d').waitFor();
-    if (tab) await this.goTo(tab);
   }
 
   async goTo(tab: string) {
