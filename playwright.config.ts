@@ -15,7 +15,8 @@ export default defineConfig({
   use: {
     baseURL: `http://127.0.0.1:${port}`,
     hasTouch: true,
-    launchOptions,
+    // Software compositing is faster than compositing on an emulated GPU.
+    launchOptions: { ...launchOptions, args: [...launchOptions.args, '--disable-gpu-compositing'] },
     screenshot: 'only-on-failure',
   },
   projects: [
